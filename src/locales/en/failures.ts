@@ -1,0 +1,66 @@
+export const failures = {
+  noTrackPoints: "Couldn't read this file: no track points",
+  fileCause: {
+    notRouteFile: 'It isn’t a GPX or FIT file.',
+    onlyWaypoints: 'It holds only waypoints, not a track or a route.',
+    noPositions: 'It has no GPS positions, like a ride on an indoor trainer.',
+    onePoint: 'It holds a single position, and a route needs two.',
+    noPoints: 'It holds no usable track or route.',
+    brokenFile: 'It is damaged or was cut short. Export it again.',
+    unsafeXml: 'It uses XML entities or nesting that no route file needs.',
+  },
+  noRoute: "Couldn't build a route here, try another distance",
+  fileTooLarge: { title: 'This file is over 20 MB', detail: 'Export a shorter part of it, or one with fewer points.' },
+  fileUnavailable: {
+    title: 'Couldn’t open or write the file',
+    detail: 'If it is in the cloud, download it first. Check that the phone has free space.',
+  },
+  readFailed: { title: 'Couldn’t read the phone’s storage', detail: 'Nothing has been lost or changed.' },
+  saveFailed: {
+    title: 'Couldn’t save',
+    detail: 'The phone’s storage may be full. What was saved before is unchanged.',
+  },
+  missing: { title: 'This is no longer here', detail: 'It has been deleted.' },
+  damaged: { title: 'This saved item is damaged', detail: 'It has been left as it is. Everything else is unaffected.' },
+  newerFormat: {
+    title: 'This comes from a newer version of the app',
+    detail: 'It has been left as it is. Update the app to open it.',
+  },
+  notBackup: { title: 'This file isn’t a backup of this app', detail: 'Nothing has been changed.' },
+  brokenBackup: { title: 'This backup is damaged or incomplete', detail: 'Nothing has been changed.' },
+  unreachable: { title: 'No connection', detail: 'The service didn’t answer. Try again when you have signal.' },
+  busy: { title: 'The service is busy', detail: 'Try again in a minute.' },
+  badReply: { title: 'The service sent something unexpected', detail: 'Try again later.' },
+  noRoadAtStart: { title: 'There is no road near this start', detail: 'Choose another starting point.' },
+  noRoad: { title: '$t(failures.noRoute)', detail: 'No route came within 20% of the distance.' },
+  locationFailed: {
+    title: 'Couldn’t get your location',
+    detail: 'Check that location is on and allowed for this app.',
+  },
+  stravaReconnect: { title: 'Strava is disconnected', detail: 'Connect again to import from it.' },
+  stravaTokenRejected: { title: 'Strava refused this connection', detail: 'Connect again to import from it.' },
+  stravaCodeRejected: { title: 'Strava’s approval has expired', detail: 'Connect again.' },
+  stravaBadApplication: {
+    title: 'Strava doesn’t know this application',
+    detail: 'Check the client ID and the client secret.',
+  },
+  stravaScope: {
+    title: 'Strava didn’t grant access to this',
+    detail: 'Disconnect, connect again, and leave every box ticked.',
+  },
+  stravaInactive: {
+    title: 'This Strava application is inactive',
+    detail: 'Its owner needs a Strava subscription. Reconnecting won’t help.',
+  },
+  stravaFull: {
+    title: 'This Strava application is full',
+    detail: 'It has reached its limit of athletes. Use an application of your own.',
+  },
+  stravaRateLimit: { title: 'Strava’s request limit is reached', detail: 'Try again in 15 minutes.' },
+  stravaNotFound: {
+    title: 'Strava has no track for this',
+    detail: 'It may be deleted, private or recorded without GPS.',
+  },
+  cancelled: { title: 'Cancelled', detail: 'Nothing has been changed.' },
+  unexpected: { title: 'That didn’t work', detail: 'Please try again.' },
+} as const;
