@@ -21,7 +21,7 @@ export interface Parcel {
   pieces: string[];
 }
 
-export type Counts = Record<Kind, number>;
+type Counts = Record<Kind, number>;
 
 /** The library as a whole, one record in memory at a time. */
 export interface Archive {

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { codeOf, Failure } from '@/lib/failure';
 
-export const FORMAT = 1;
+const FORMAT = 1;
 
 const versionSchema = z.object({ v: z.int().min(1) });
 const encoder = new TextEncoder();

@@ -56,7 +56,6 @@ export function createJournal(turns: Turns, stamps: Stamps, isSaved: (id: string
 
   async function close(id: string): Promise<void> {
     await shelf.remove(id);
-    if (cursor?.id === id) cursor = null;
     await ifPossible(turns(sweepPages));
   }
 
@@ -72,6 +71,7 @@ export function createJournal(turns: Turns, stamps: Stamps, isSaved: (id: string
 
     async open({ start, route }) {
       await shelf.save({ ...start, route, points: route?.points ?? [] });
+      cursor = null;
     },
 
     write(id, points, checkpoint) {

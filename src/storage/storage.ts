@@ -1,3 +1,4 @@
+import { Failure } from '@/lib/failure';
 import type { RidePoint, SessionSummary } from '@/lib/ride/session';
 import type { Settings } from '@/lib/settings';
 import type { StravaLink } from '@/lib/strava';
@@ -29,7 +30,7 @@ export interface Storage {
   /** Removes what interrupted writes have left behind. */
   sweep(): Promise<void>;
   /** Reads no track, so it leaves out those of unreadable records. */
-  usedBytes(): Promise<number>;
+  usedBytes(watch?: { signal?: AbortSignal }): Promise<number>;
   /** Removes everything, readable or not. If it fails, each record is whole or gone. */
   wipe(): Promise<void>;
 }
@@ -76,11 +77,12 @@ export function createStorage({ store, namespace, ...stamps }: Parts): Storage {
       await journal.sweep();
     },
 
-    async usedBytes() {
+    async usedBytes({ signal } = {}) {
       const whole = diskAt('');
       const keys = (await whole.list('')).filter((key) => !key.startsWith(`library/${PIECES}`));
       const routes = await libraryTurns(routeRecords.heads);
       const rides = await libraryTurns(rideRecords.heads);
+      if (signal?.aborted) throw new Failure('cancelled');
       const trackBytes = sum([...routes.heads, ...rides.heads].map((head) => head.track.bytes));
       return trackBytes + sum(await whole.map(keys, (text) => text?.length ?? 0));
     },
