@@ -70,3 +70,16 @@ export interface ConsentBrowser {
 export interface Clock {
   now(): number;
 }
+
+/** Small things that the phone or the build provides. */
+export interface System {
+  version: string;
+  /** Mounting a Google map without a key crashes the app. */
+  hasMapKey: boolean;
+  newId(): string;
+  hash(bytes: Uint8Array<ArrayBuffer>): Promise<string>;
+  /** Runs `run` at intervals until the returned function is called. */
+  every(ms: number, run: () => void): () => void;
+  buzz(): void;
+  keepAwake(on: boolean): void;
+}
