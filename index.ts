@@ -1,0 +1,2 @@
+import './src/startup/main';
+import 'expo-router/entry';
