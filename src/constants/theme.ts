@@ -12,6 +12,7 @@ export const colors = {
   /** Whatever can be pressed. */
   action: '#8FAE9B',
   actionWash: 'rgba(143, 174, 155, 0.2)',
+  actionCard: '#212B27',
   onAction: '#0D0F10',
   /** Heads-ups, errors and what cannot be undone. */
   caution: '#E8B95C',
@@ -41,7 +42,9 @@ export const size = {
   rideTarget: 56,
   icon: 20,
   smallIcon: 14,
+  tabIcon: 24,
   largeIcon: 44,
+  dialog: 400,
   /** On a tablet or a desktop the app keeps a phone's measure. */
   column: 560,
 } as const;
@@ -67,8 +70,12 @@ export const typography = {
   stat: { ...face(fonts.bold, 16, 22, -0.3), ...figures },
   strong: face(fonts.medium, 16, 22),
   body: face(fonts.regular, 15, 21),
+  bodyStrong: face(fonts.medium, 15, 21),
   small: face(fonts.regular, 13, 18),
   smallStrong: { ...face(fonts.medium, 13, 18), ...figures },
   tiny: { ...face(fonts.regular, 11, 15), ...figures },
+  tinyStrong: { ...face(fonts.medium, 11, 15), ...figures },
+  /** With no line height, which misplaces an input's text on iOS. */
+  input: { fontFamily: fonts.regular, fontSize: 16 },
   label: { ...face(fonts.medium, 11, 15, 0.9), textTransform: 'uppercase' },
 } satisfies Record<string, TextStyle>;

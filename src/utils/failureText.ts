@@ -9,13 +9,14 @@ export interface Message {
 
 const isFileFault = (code: FailureCode): code is FileFault => code in failures.fileCause;
 
-/** What happened and what to do, for whatever was thrown. */
-export function describeFailure(error: unknown): Message {
-  const code = codeOf(error);
+export function describeCode(code: FailureCode | null): Message {
   if (code && isFileFault(code)) return { title: t('failures.noTrackPoints'), detail: t(`failures.fileCause.${code}`) };
   const key = code ?? 'unexpected';
   return { title: t(`failures.${key}.title`), detail: t(`failures.${key}.detail`) };
 }
+
+/** What happened and what to do, for whatever was thrown. */
+export const describeFailure = (error: unknown): Message => describeCode(codeOf(error));
 
 /** Whatever stops the generator gets its one headline, with the cause beneath. */
 export function describeNoRoute(error: unknown): Message {

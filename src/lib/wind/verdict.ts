@@ -4,7 +4,7 @@ import type { Figures } from './analyse';
 import type { Comparison } from './compare';
 import type { HazardKind } from './hazards';
 import { hasTailwindHome, rate, tieBreak, type Rating } from './rating';
-import type { WindClass } from './relative';
+import type { Shares, WindClass } from './relative';
 import { CALM_MS, coverageOf } from './weather';
 
 /** What the ride is mostly like. */
@@ -55,7 +55,7 @@ const OLD_MS = 12 * HOUR_MS;
 const WORTH_WAITING_MIN = 5;
 const WORTH_WAITING_RAIN_PCT = 30;
 
-export function characterOf({ avgWindMs, headPct, tailPct, crossPct }: Figures): Character {
+export function characterOf({ avgWindMs, headPct, tailPct, crossPct }: Shares & Pick<Figures, 'avgWindMs'>): Character {
   if (avgWindMs < CALM_MS) return 'calm';
   // Half head and half tail, as on an out-and-back, is mostly neither.
   const isMost = (pct: number, rival: number): boolean => pct >= 50 && pct - rival >= 10;

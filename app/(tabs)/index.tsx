@@ -1,0 +1,1 @@
+export { RoutesTab as default } from '@/components/routes/RoutesTab';

@@ -1,0 +1,1 @@
+export { RideTab as default } from '@/components/ride/RideTab';

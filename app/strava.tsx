@@ -1,0 +1,1 @@
+export { StravaScreen as default } from '@/components/strava/StravaScreen';

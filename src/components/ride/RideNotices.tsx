@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { rideActions, useRide } from '@/hooks/useRide';
+import { Button } from '../common/Button';
+import { Notice } from '../common/Notice';
+import { Note } from '../common/Text';
+
+function AccessPanel({ problem }: { problem: 'denied' | 'approximate' | 'switchedOff' }): ReactElement {
+  const { t } = useTranslation();
+  const openSettings = rideActions.settingsOpener();
+  return (
+    <Notice icon="location-outline" title={t(`ride.access.${problem}.title`)} detail={t(`ride.access.${problem}.body`)}>
+      {!openSettings && <Note>{t('ride.access.browser')}</Note>}
+      <Button
+        label={t(openSettings ? 'ride.access.openSettings' : 'ride.access.checkAgain')}
+        scale="large"
+        onPress={openSettings ?? rideActions.checkAccess}
+      />
+    </Notice>
+  );
+}
+
+/** Whatever is wrong, above all else on the screen. */
+export function RideNotices(): ReactElement {
+  const { t } = useTranslation();
+  const access = useRide((ride) => ride.access);
+  const isOffRoute = useRide(({ state }) => state.phase === 'recording' && state.progress.offRoute);
+  const saveFailed = useRide((ride) => ride.saveFailed);
+  const restored = useRide((ride) => ride.restored);
+  return (
+    <>
+      {isOffRoute && (
+        <Notice
+          testID="off-route"
+          icon="git-branch-outline"
+          title={t('ride.offRoute')}
+          detail={t('ride.offRouteBody')}
+        />
+      )}
+      {access && access !== 'granted' && <AccessPanel problem={access === 'undetermined' ? 'denied' : access} />}
+      {saveFailed && <Notice title={t('ride.notSaving')} />}
+      {restored && <Notice quiet title={t('ride.restored')} />}
+    </>
+  );
+}

@@ -1,0 +1,10 @@
+import { useEffect } from 'react';
+import { BackHandler } from 'react-native';
+
+/** Takes over Android's back button while the component is mounted. */
+export function useBackButton(onBack: () => void): void {
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => (onBack(), true));
+    return () => subscription.remove();
+  }, [onBack]);
+}
