@@ -32,7 +32,7 @@ const onPhone = (platform, testMatch) => ({
   testMatch,
 });
 
-/** `npm run check:shared` sets this to check the reference data that lies beside the project. */
+/** With REFERENCE_DATA set to a folder of real files, Jest checks those instead. See docs/architecture.md. */
 const projects = process.env.REFERENCE_DATA
   ? [{ ...inNode, displayName: 'reference', testMatch: ['<rootDir>/tests/reference/*.test.ts'] }]
   : [
