@@ -8,6 +8,7 @@ import type { Fix } from '@/lib/ride/fix';
 import type { Parts } from '@/services/services';
 import { createMemorySecrets } from '@/storage/memorySecrets';
 import { createPhoneStore } from './phoneStore';
+import { sampleOf } from './weather';
 
 export type Weather = NonNullable<Parameters<typeof createLocalForecast>[0]['weather']>;
 
@@ -16,18 +17,8 @@ export const START_MS = new Date(2027, 5, 9, 9).getTime();
 
 export const steadyWind =
   (windSpeedMs: number, windFromDeg: number, rest = {}): Weather =>
-  () => ({
-    windSpeedMs,
-    windFromDeg,
-    gustMs: windSpeedMs,
-    tempC: 15,
-    feelsLikeC: 14,
-    rainProbPct: 0,
-    rainMmH: 0,
-    weatherCode: 0,
-    isDay: true,
-    ...rest,
-  });
+  () =>
+    sampleOf({ windSpeedMs, windFromDeg, gustMs: windSpeedMs, feelsLikeC: 14, ...rest });
 
 export function fileNamed(name: string | null, content: string | Uint8Array): IncomingFile & { released: boolean } {
   const bytes = new Uint8Array(typeof content === 'string' ? Buffer.from(content) : content);
