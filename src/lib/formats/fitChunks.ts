@@ -68,7 +68,8 @@ export function* fitChunks(input: Uint8Array, chunkBytes = CHUNK_BYTES): Generat
     const data = input.subarray(dataAt, declared > 0 ? dataAt + declared : input.length);
     const definitions: Definition[] = [];
 
-    for (let at = 0, broken = false; !broken && at < data.length;) {
+    let [at, broken] = [0, false];
+    do {
       const from = at;
       const inForce = definitions.flatMap((definition) => [definition.bytes]);
       // A compressed timestamp builds on the one before, so a chunk should not begin with it.
@@ -93,7 +94,7 @@ export function* fitChunks(input: Uint8Array, chunkBytes = CHUNK_BYTES): Generat
         damaged: broken || (at === data.length && data.length !== declared),
         progress: (dataAt + at) / input.length,
       };
-    }
+    } while (!broken && at < data.length);
     const end = dataAt + data.length;
     fileAt = startsFit(input, end) ? end : end + CRC_BYTES;
   }

@@ -19,8 +19,8 @@ const PIECE_BYTES = 32 * 1024;
 const COMMENT_OR_CDATA = /<!--[\s\S]*?(-->|$)|<!\[CDATA\[([\s\S]*?)(\]\]>|$)/g;
 const POINT_START = new RegExp(String.raw`<${PREFIX}(trkpt|rtept|wpt)\s`, 'y');
 const WHOLE_POINT_END = new RegExp(String.raw`</${PREFIX}(?:trkpt|rtept)\s*>|<${PREFIX}(?:trkpt|rtept)\s[^<>]*/>`, 'g');
-const ROOT_START = new RegExp(String.raw`<${PREFIX}gpx[\s>]`);
-const ROOT_END = new RegExp(String.raw`</${PREFIX}gpx\s*>`);
+const ROOT_START = new RegExp(String.raw`<${PREFIX}gpx[\s/>]`);
+const ROOT_END = new RegExp(String.raw`</${PREFIX}gpx\s*>|<${PREFIX}gpx\b[^<>]*/>`);
 const ANCESTORS: Record<string, string> = {
   trkpt: `<gpx><trk ${REOPENED}=""><trkseg ${REOPENED}="">`,
   rtept: `<gpx><rte ${REOPENED}="">`,
@@ -69,10 +69,8 @@ export function* gpxPieces(bytes: Uint8Array, pieceBytes = PIECE_BYTES): Generat
     const { plain, open } = unwrap(rest + decoder.decode(bytes.subarray(offset, end), { stream: !isLast }));
     offset = end;
 
-    if (!ancestors) {
-      if (/^\s*[^<\s]/.test(plain)) throw new Failure('notRouteFile');
-      if (plain.includes('<!ENTITY')) throw new Failure('unsafeXml');
-    }
+    if (!ancestors && /^\s*[^<\s]/.test(plain)) throw new Failure('notRouteFile');
+    if (plain.includes('<!ENTITY')) throw new Failure('unsafeXml');
     const isGpx = ancestors !== '' || ROOT_START.test(plain);
     if (isLast) {
       if (!isGpx) throw new Failure('notRouteFile');

@@ -2,7 +2,7 @@ import type { TrackPoint } from '../track/route';
 import { PREFIX } from './gpxPieces';
 import { toTrackPoint } from './trackFile';
 
-const DECIMAL = /^[+-]?(?:\d+\.?\d*|\.\d+)(?:e[+-]?\d+)?$/i;
+const DECIMAL = /^[+-]?(?:\d+(?:\.\d*)?|\.\d+)(?:e[+-]?\d+)?$/i;
 
 /** NaN for anything but a decimal number, which `Number` alone would not give for "" or "0x1F". */
 export function readDecimal(text = ''): number {
@@ -23,7 +23,7 @@ const NUMBER = String.raw`-?\d+(?:\.\d+)?`;
 const IGNORED_TAG = String.raw`[^<]*<(?!/?${PREFIX}(?:ele|time|rpt|trkpt|rtept|trkseg|trk|rte|gpx)\b)`;
 const PLAIN_POINT = new RegExp(
   String.raw`\s*<${PREFIX}(trkpt|rtept)\s+(lat|lon)=["'](${NUMBER})["']\s+(?!\2)(?:lat|lon)=["'](${NUMBER})["']\s*` +
-    String.raw`(?:/>|>\s*(?:<${PREFIX}ele>(${NUMBER})</${PREFIX}ele>\s*)?(?:<${PREFIX}time>([\w:.+-]*)</${PREFIX}time>)?` +
+    String.raw`(?:/>|>(?:\s*<${PREFIX}ele>(${NUMBER})</${PREFIX}ele>)?(?:\s*<${PREFIX}time>([\w:.+-]*)</${PREFIX}time>)?` +
     String.raw`(?:${IGNORED_TAG}){0,80}[^<]*</${PREFIX}\1>)`,
   'y',
 );

@@ -28,7 +28,6 @@ export const IDLE: RideState = { phase: 'idle', tally: NO_TALLY, clockMs: 0, mot
 
 /** A shorter ride prompts "Discard short ride?". */
 export const SHORT_RIDE_M = 100;
-const MOVING_MS = 0.5;
 
 /** Riding time at `nowMs`, which may lie after the last fix. */
 export const elapsedAt = ({ phase, tally, clockMs }: RideState, nowMs: number): number =>
@@ -63,7 +62,7 @@ export function advance(state: RideState, fix: Fix, route: Line | null): [RideSt
   const passedMs = Math.max(0, fix.timeMs - state.clockMs);
   const tally = {
     elapsedMs: state.tally.elapsedMs + passedMs,
-    movingMs: state.tally.movingMs + (step && step.speedMs < MOVING_MS ? 0 : passedMs),
+    movingMs: state.tally.movingMs + (step?.movingMs ?? 0),
     distanceM: state.tally.distanceM + (step?.movedM ?? 0),
     part: state.tally.part + (step && step.relocatedAtMs !== null ? 1 : 0),
   };

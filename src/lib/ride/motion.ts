@@ -1,4 +1,4 @@
-import { bearingDeg, metresBetween } from '../geo/sphere';
+import { bearingDeg, between, metresBetween } from '../geo/sphere';
 import { SECOND_MS } from '../time';
 import { isSharp, type Fix, type SharpFix } from './fix';
 
@@ -25,17 +25,17 @@ export interface Step {
   headingDeg: number | null;
   /** Distance ridden. It comes in lumps larger than the fixes' own scatter. */
   movedM: number;
+  /** The time that `movedM` took, less any stop on the way. */
+  movingMs: number;
   /** The rider is not where the earlier fixes led, and has been here since this time. No distance is counted. */
   relocatedAtMs: number | null;
 }
 
 const IMPOSSIBLE_MS = 40;
 const RELOCATE_AFTER_MS = 5 * SECOND_MS;
-const HEADING_M = 30;
+export const HEADING_M = 30;
 /** Slower than any climb on a bike, and faster than a resting receiver reports. */
 const ROLLING_MS = 0.8;
-/** With no speed from the receiver, a rider who has got nowhere for this long is standing. */
-const STANDING_AFTER_MS = 20 * SECOND_MS;
 
 const secondsBetween = (from: Fix, to: Fix): number => (to.timeMs - from.timeMs) / SECOND_MS;
 
@@ -46,16 +46,18 @@ const isRolling = ({ speedMs }: Fix): boolean => speedMs !== null && speedMs >= 
 
 /** How far a fix must be from the last counted one. Without a speed to vouch for it, scatter must be ruled out. */
 const strideM = (fix: SharpFix): number =>
-  isRolling(fix) ? Math.max(5, 2.5 * fix.accuracyM) : Math.max(20, 4 * fix.accuracyM);
+  isRolling(fix) ? Math.max(5, 3 * fix.accuracyM) : Math.max(20, 4 * fix.accuracyM);
 
-function extendTrail(trail: readonly SharpFix[], fix: SharpFix): { trail: SharpFix[]; riddenM: number } {
+/** The heading is taken from exactly 30 m back along the trail, and is null where the trail is shorter. */
+function extendTrail(trail: readonly SharpFix[], fix: SharpFix): { trail: SharpFix[]; headingDeg: number | null } {
   const kept = [fix];
-  let riddenM = 0;
-  for (let i = trail.length - 1; i >= 0 && riddenM < HEADING_M; i--) {
-    riddenM += metresBetween(trail[i], kept[0]);
+  for (let i = trail.length - 1, leftM = HEADING_M; i >= 0; i--) {
+    const apartM = metresBetween(trail[i], kept[0]);
     kept.unshift(trail[i]);
+    if (apartM >= leftM) return { trail: kept, headingDeg: bearingDeg(between(kept[1], kept[0], leftM / apartM), fix) };
+    leftM -= apartM;
   }
-  return { trail: kept, riddenM };
+  return { trail: kept, headingDeg: null };
 }
 
 /** The receiver's speed. Android reports 0 for unknown, so a 0 gives way to positions that plainly move. */
@@ -63,24 +65,24 @@ function speedOf(fix: SharpFix, previous: SharpFix | null, trail: readonly Sharp
   if (fix.speedMs) return fix.speedMs;
   if (trail.length < 2 || previous?.speedMs) return 0;
   const [from, to] = trail.slice(-2);
-  const isOverdue = fix.timeMs - to.timeMs > Math.min(STANDING_AFTER_MS, 1.5 * (to.timeMs - from.timeMs));
+  // A rider who takes twice as long over a stride as over the last one has stopped.
+  const isOverdue = secondsBetween(to, fix) > 2 * secondsBetween(from, to);
   return isOverdue || to.speedMs ? 0 : metresBetween(from, to) / secondsBetween(from, to);
 }
 
 function believe(motion: Motion, fix: SharpFix, relocatedAtMs: number | null): [Motion, Step] {
-  let { headingDeg } = motion;
-  let trail = relocatedAtMs === null ? motion.trail : [];
-  const apartM = trail.length > 0 ? metresBetween(trail[trail.length - 1], fix) : 0;
+  const before = relocatedAtMs === null ? motion.trail : [];
+  const counted = before.at(-1) ?? fix;
+  const apartM = metresBetween(counted, fix);
   const movedM = apartM >= strideM(fix) ? apartM : 0;
-  if (movedM > 0 || trail.length === 0) {
-    const extended = extendTrail(trail, fix);
-    trail = extended.trail;
-    if (extended.riddenM >= HEADING_M) headingDeg = bearingDeg(trail[0], fix);
-  }
+  const movingMs = Math.min(fix.timeMs - counted.timeMs, Math.round((movedM / ROLLING_MS) * SECOND_MS));
+  const extended = movedM > 0 || before.length === 0 ? extendTrail(before, fix) : null;
+  const trail = extended?.trail ?? before;
+  const headingDeg = extended?.headingDeg ?? motion.headingDeg;
   const speedMs = speedOf(fix, motion.fix, trail);
   return [
     { fix, suspect: null, trail, headingDeg, speedMs },
-    { fix, speedMs, headingDeg, movedM, relocatedAtMs },
+    { fix, speedMs, headingDeg, movedM, movingMs, relocatedAtMs },
   ];
 }
 

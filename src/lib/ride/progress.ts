@@ -1,6 +1,6 @@
 import type { Line } from '../geo/line';
 import { DEGREE_M, metresBetween, RADIANS, signedDeg, type LatLon } from '../geo/sphere';
-import { clamp, floorIndex } from '../math';
+import { clamp, floorIndex, lerp } from '../math';
 import { SECOND_MS } from '../time';
 import type { Step } from './motion';
 
@@ -25,6 +25,9 @@ const AWAY_FOR_MS = 10 * SECOND_MS;
 const CONTINUES_M = 80;
 /** A jump must keep fitting better for this far before it is taken. */
 const JUMP_AFTER_M = 120;
+
+/** Progress is dead reckoning, drawn to the fixes over this long, so that their scatter cannot turn it round. */
+const SETTLES_MS = 4 * SECOND_MS;
 
 /** Matches are ranked in metres of sideways distance. These say what else is worth how many. */
 const AGAINST_HEADING_M = 70;
@@ -107,7 +110,8 @@ export function follow(progress: Progress, line: Line, { fix, speedMs, headingDe
   const { timeMs } = fix;
   const riddenM =
     progress.awaySinceMs === null && progress.timeMs > 0 ? (speedMs * (timeMs - progress.timeMs)) / SECOND_MS : 0;
-  const { next, best } = choose(matches, Math.min((progress.atM ?? 0) + riddenM, line.lengthM), headingDeg);
+  const expectedM = Math.min((progress.atM ?? 0) + riddenM, line.lengthM);
+  const { next, best } = choose(matches, expectedM, headingDeg);
 
   if (!best) {
     const awaySinceMs = progress.awaySinceMs ?? relocatedAtMs ?? timeMs;
@@ -119,8 +123,10 @@ export function follow(progress: Progress, line: Line, { fix, speedMs, headingDe
   const isDoubted = next !== null && Math.abs(best.match.atM - next.match.atM) > CONTINUES_M;
   const doubtedAt = isDoubted ? (progress.doubtedAt ?? fix) : null;
   const jumps = !next || (doubtedAt !== null && metresBetween(doubtedAt, fix) > JUMP_AFTER_M);
+  const trust =
+    progress.timeMs > 0 && progress.awaySinceMs === null ? Math.min(1, (timeMs - progress.timeMs) / SETTLES_MS) : 1;
   return {
-    atM: (jumps ? best : next).match.atM,
+    atM: jumps ? best.match.atM : lerp(expectedM, next.match.atM, trust),
     timeMs,
     awaySinceMs: null,
     offRoute,

@@ -6,7 +6,7 @@ import { nearestPlace } from '../wind/course';
 import { classOf, relativeWind, sharesOf, type Shares } from '../wind/relative';
 import { sampleAt, type HourlySeries, type WindSample } from '../wind/weather';
 import { averageSpeedMs, type Tally } from './machine';
-import type { Step } from './motion';
+import { HEADING_M, type Step } from './motion';
 
 /** The wind fields are null where the wind was not known. */
 export interface RidePoint extends TrackPoint {
@@ -131,12 +131,15 @@ export function addPastWind(session: Session, places: readonly (LatLon & HourlyS
   let headingDeg: number | null = null;
   const points = session.points.map((point, i, all) => {
     if (all[behind].part !== point.part) behind = i;
-    while (behind < i && point.atM - all[behind + 1].atM >= 30) behind++;
-    const hasMoved = point.atM > (all[i - 1]?.atM ?? 0) && point.atM - all[behind].atM >= 30;
+    while (behind < i && point.atM - all[behind + 1].atM >= HEADING_M) behind++;
+    const hasMoved = point.atM > (all[i - 1]?.atM ?? 0) && point.atM - all[behind].atM >= HEADING_M;
     if (hasMoved && metresBetween(all[behind], point) > 0) headingDeg = bearingDeg(all[behind], point);
     if (point.headComponentMs !== null) return point;
     const wind = sampleAt(places[nearestPlace(places, point)], point.timeMs);
     return wind ? { ...point, ...windFields(wind, headingDeg) } : point;
   });
-  return { ...session, points, wind: summariseWind(points), windAddedLater: true };
+  const wind = summariseWind(points);
+  return (wind?.knownPct ?? 0) > (session.wind?.knownPct ?? 0)
+    ? { ...session, points, wind, windAddedLater: true }
+    : session;
 }

@@ -47,7 +47,7 @@ export function* buildRoute(points: TrackPoint[]): Job<RouteDraft> {
   };
 }
 
-/** Joins a file's parts in order, except across gaps of over 1 km. A lone stray point makes no ride. */
+/** Joins a file's parts in order, except across gaps of over 1 km. A stray point, or standing on one, is no ride. */
 export function separateRides(parts: readonly TrackPoint[][]): TrackPoint[][] {
   const rides: TrackPoint[][][] = [];
   parts.forEach((part, i) => {
@@ -55,7 +55,7 @@ export function separateRides(parts: readonly TrackPoint[][]): TrackPoint[][] {
     if (previous && metresBetween(previous, part[0]) <= SEPARATE_PARTS_M) rides[rides.length - 1].push(part);
     else rides.push([part]);
   });
-  return rides.map(joinParts).filter((ride) => ride.length >= 2);
+  return rides.map(joinParts).filter((ride) => ride.some((point) => metresBetween(ride[0], point) > 0));
 }
 
 export const joinParts = (parts: readonly TrackPoint[][]): TrackPoint[] =>

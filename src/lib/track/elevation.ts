@@ -23,7 +23,7 @@ export function* elevationOf(line: Line<TrackPoint>): Job<Elevation | null> {
 /** Above this the heights come from GPS or a coarse map, and must be smoothed before they are summed. */
 const NOISY_ROUGHNESS_M = 0.27;
 const CLEAN_REVERSAL_M = 2;
-const NOISY_REVERSAL_M = 8;
+const NOISY_REVERSAL_M = 9;
 
 export interface Climbing {
   gainM: number;

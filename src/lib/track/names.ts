@@ -35,14 +35,15 @@ export type RouteOrder = (typeof ROUTE_ORDERS)[number];
 
 interface Listed {
   route: RouteSummary;
-  folded: string;
+  /** The name as it sorts, with its numbers padded so that stage 9 comes before stage 10. */
+  key: string;
 }
 
 const ascending = (a: string, b: string): number => (a < b ? -1 : a > b ? 1 : 0);
 
 const COMPARE: Record<RouteOrder, (a: Listed, b: Listed) => number> = {
   newest: (a, b) => ascending(b.route.createdAt, a.route.createdAt),
-  name: (a, b) => ascending(a.folded, b.folded),
+  name: (a, b) => ascending(a.key, b.key),
   distance: (a, b) => a.route.distanceM - b.route.distanceM,
 };
 
@@ -52,6 +53,7 @@ export function findRoutes(routes: readonly RouteSummary[], query: string, order
   return routes
     .map((route) => ({ route, folded: fold(route.name) }))
     .filter(({ folded }) => words.every((word) => folded.includes(word)))
+    .map(({ route, folded }) => ({ route, key: folded.replace(/\d+/g, (digits) => digits.padStart(12, '0')) }))
     .sort((a, b) => Number(b.route.starred) - Number(a.route.starred) || COMPARE[order](a, b))
     .map(({ route }) => route);
 }

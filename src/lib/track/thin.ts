@@ -37,7 +37,7 @@ function measureSpan(points: readonly TrackPoint[], from: number, to: number): S
     const share = along < 0 ? 0 : along > 1 ? 1 : along;
     x -= share * endX;
     y -= share * endY;
-    z -= share * endZ;
+    z = point.eleM === null ? 0 : z - share * endZ;
     const errorM2 = x * x + y * y + z * z;
     if (errorM2 > span.errorM2) {
       span.errorM2 = errorM2;

@@ -1,5 +1,5 @@
 import type { Job } from '../job';
-import { HOUR_MS } from '../time';
+import { HOUR_MS, MINUTE_MS } from '../time';
 import { compare } from './compare';
 import { durationMs, type Itinerary } from './pacing';
 import { rate, type Rating } from './rating';
@@ -81,7 +81,7 @@ export function planWeek(itinerary: Itinerary, slots: readonly RatedSlot[], free
   const spread = Math.max(Math.max(...burdens) - best, MIN_MERIT_SPREAD_MIN);
   const cells = slots.map((slot) => ({
     ...slot,
-    obstacle: obstacleOf(slot, free, rideMs / HOUR_MS),
+    obstacle: obstacleOf(slot, free, Math.round(rideMs / MINUTE_MS) / 60),
     merit: slot.rating && !slot.rating.danger ? 1 - (slot.rating.burdenMin - best) / spread : 0,
   }));
 

@@ -1,6 +1,7 @@
+import { RADIANS } from '../geo/sphere';
 import type { Segment } from './course';
 import type { Passage } from './passages';
-import { relativeWind, type Side } from './relative';
+import type { Side } from './relative';
 import { warmingC, type WindSample } from './weather';
 
 export type HazardKind = 'thunder' | 'ice' | 'gusts' | 'snow' | 'sideGusts' | 'rain' | 'heat' | 'coldSummit' | 'dark';
@@ -12,7 +13,8 @@ export type HazardKind = 'thunder' | 'ice' | 'gusts' | 'snow' | 'sideGusts' | 'r
 export type Report = (kind: HazardKind, from: number, to: number, peak: number, side?: Side) => void;
 
 const GUST_MS = 15;
-const SIDE_GUST_MS = 10;
+/** Less a hair, so that rounding cannot hide a gust of exactly 10. */
+const SIDE_GUST_MS = 10 - 1e-6;
 const ICE_C = 3;
 const WET_HOURS = 6;
 const HEAT_C = 32;
@@ -51,10 +53,12 @@ function reportGusts({ from, to, sample }: Passage, covering: WindSample, segmen
   const gustMs = Math.max(sample.windSpeedMs, sample.gustMs ?? 0, covering.gustMs ?? 0);
   if (gustMs >= GUST_MS) return report('gusts', from, to, gustMs);
   if (gustMs < SIDE_GUST_MS) return;
-  const gust = { windSpeedMs: gustMs, windFromDeg: sample.windFromDeg };
+  const north = gustMs * Math.cos(sample.windFromDeg * RADIANS);
+  const east = gustMs * Math.sin(sample.windFromDeg * RADIANS);
   for (let i = from; i < to; i++) {
-    const { sideMs, side } = relativeWind(gust, segments[i].bearingDeg);
-    if (sideMs >= SIDE_GUST_MS - 1e-6) report('sideGusts', i, i + 1, sideMs, side);
+    const fromRightMs = east * segments[i].north - north * segments[i].east;
+    if (fromRightMs >= SIDE_GUST_MS) report('sideGusts', i, i + 1, fromRightMs, 'right');
+    else if (fromRightMs <= -SIDE_GUST_MS) report('sideGusts', i, i + 1, -fromRightMs, 'left');
   }
 }
 

@@ -39,8 +39,8 @@ const isDownpour = ({ kind, peak }: HeadsUp): boolean => kind === 'rain' && peak
 const rank = (headsUp: HeadsUp): number => WORST_FIRST.indexOf(isDownpour(headsUp) ? 'snow' : headsUp.kind);
 
 /** The app recommends no departure that has one of these. */
-export const isDangerous = ({ kind }: { kind: HazardKind }): boolean =>
-  kind === 'thunder' || kind === 'ice' || kind === 'gusts';
+const DANGERS = WORST_FIRST.slice(0, WORST_FIRST.indexOf('gusts') + 1);
+export const isDangerous = ({ kind }: { kind: HazardKind }): boolean => DANGERS.includes(kind);
 
 /** Worth a notification on the road. */
 export const isSerious = (headsUp: HeadsUp): boolean => rank(headsUp) <= WORST_FIRST.indexOf('sideGusts');
@@ -120,13 +120,10 @@ export interface Risks {
 
 /** The same checks as `headsUpsOf`, without the places and times. */
 export function risksOf(analysis: Analysis): Risks {
-  const risks: Risks = { danger: null, dark: false };
-  const report = (kind: HazardKind): void => {
-    if (kind === 'dark') risks.dark = true;
-    else if (isDangerous({ kind })) risks.danger ??= kind;
-  };
+  const met: Partial<Record<HazardKind, true>> = {};
+  const report = (kind: HazardKind): void => void (met[kind] = true);
   for (const { passages } of timelinesOf(analysis)) {
     for (const passage of passages) reportHazards(passage, analysis.pacing.leg.segments, report);
   }
-  return risks;
+  return { danger: DANGERS.find((kind) => met[kind]) ?? null, dark: met.dark ?? false };
 }
