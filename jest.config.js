@@ -28,6 +28,7 @@ const onPhone = (platform, testMatch) => ({
   ...common,
   displayName: platform,
   preset: `jest-expo/${platform}`,
+  transform: { '\\.mjs$': ['babel-jest', { caller: { name: 'metro', platform } }] },
   setupFilesAfterEnv: ['<rootDir>/tests/support/phoneSetup.ts'],
   testMatch,
 });

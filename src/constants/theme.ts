@@ -49,6 +49,9 @@ export const size = {
   column: 560,
 } as const;
 
+/** Lifts a toast off the cards beneath it. */
+export const shadow = `0 6px 28px 12px ${colors.ground}`;
+
 export const opacity = { pressed: 0.65, disabled: 0.4 } as const;
 
 export const fonts = { regular: 'Inter_400Regular', medium: 'Inter_600SemiBold', bold: 'Inter_700Bold' } as const;

@@ -8,7 +8,7 @@ export const useOnline = (): boolean => useSyncExternalStore(app.online.subscrib
 export function useNow(everyMs = MINUTE_MS): number {
   const [nowMs, setNowMs] = useState(app.clock.now);
   useEffect(() => {
-    const renew = (): void => setNowMs(app.clock.now());
+    const renew = (): void => void (app.foreground.get() && setNowMs(app.clock.now()));
     const stops = [app.system.every(everyMs, renew), app.foreground.subscribe(renew)];
     return () => stops.forEach((stop) => stop());
   }, [everyMs]);

@@ -1,6 +1,5 @@
 import { router, useFocusEffect } from 'expo-router';
-import { useCallback } from 'react';
-import { useStore } from 'zustand';
+import { useCallback, useSyncExternalStore } from 'react';
 import { elapsedAt, SHORT_RIDE_M } from '@/lib/ride/machine';
 import { SECOND_MS } from '@/lib/time';
 import { t } from '@/locales/i18n';
@@ -10,8 +9,17 @@ import { ask, attempt } from '@/stores/overlays';
 import { rideShelf } from '@/stores/shelves';
 import { useNow } from './usePhone';
 
-/** A component redraws only when what it selects changes. */
-export const useRide = <Slice>(select: (snapshot: RideSnapshot) => Slice): Slice => useStore(app.ride.store, select);
+function watchWhileOnScreen(onChange: () => void): () => void {
+  const stops = [
+    app.ride.store.subscribe(() => app.foreground.get() && onChange()),
+    app.foreground.subscribe(onChange),
+  ];
+  return () => stops.forEach((stop) => stop());
+}
+
+/** A component redraws only when what it selects changes, and not at all behind the lock screen. */
+export const useRide = <Slice>(select: (snapshot: RideSnapshot) => Slice): Slice =>
+  useSyncExternalStore(watchWhileOnScreen, () => select(app.ride.store.getState()));
 
 /** Location is asked for, and watched, only while the Ride tab shows. */
 export function useRideTab(): void {
@@ -63,9 +71,16 @@ async function stop(): Promise<void> {
   router.navigate(`/session/${session.id}`);
 }
 
+/** Start and Pause share a button. It stays busy this long, or a double tap would undo itself. */
+const DOUBLE_TAP_MS = 300;
+
+async function toggle(change: () => Promise<void>): Promise<void> {
+  await Promise.all([attempt(change), new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_MS))]);
+}
+
 export const rideActions = {
-  record: (): Promise<void> => attempt(app.ride.record),
-  pause: (): Promise<void> => attempt(app.ride.pause),
+  record: (): Promise<void> => toggle(app.ride.record),
+  pause: (): Promise<void> => toggle(app.ride.pause),
   stop: (): Promise<void> => attempt(stop),
   checkAccess: (): Promise<void> => attempt(() => app.ride.setShowing(true)),
   unfollow: (): void => app.ride.unfollow(),

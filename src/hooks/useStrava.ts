@@ -1,4 +1,4 @@
-import { router, useIsFocused } from 'expo-router';
+import { router } from 'expo-router';
 import { useCallback, useState } from 'react';
 import { codeOf } from '@/lib/failure';
 import { stravaRef, type StravaApplication, type StravaItem, type StravaKind } from '@/lib/strava';
@@ -6,20 +6,19 @@ import { cleanName } from '@/lib/track/names';
 import { t } from '@/locales/i18n';
 import { app } from '@/startup/app';
 import { attempt, confirm } from '@/stores/overlays';
-import { useRoutes, type Loadable } from '@/stores/shelves';
+import type { Loadable } from '@/stores/shelves';
 import { questions, showKept } from './importActions';
 import { useLoad } from './useLoad';
 
 export type StravaStatus = Awaited<ReturnType<typeof app.strava.status>>;
 
-/** Runs the consent flow where it can. False if the rider backed out, which changes nothing. */
-export async function openStrava(): Promise<boolean> {
+/** Runs the consent flow first where it can. Backing out of that changes nothing. */
+export async function openStrava(): Promise<void> {
   const mayOpen = await attempt(async () => {
     const status = await app.strava.status();
     return status === 'connected' || status === 'needsApplication' || app.strava.connect();
   });
   if (mayOpen) router.navigate('/strava');
-  return mayOpen ?? false;
 }
 
 interface StravaConnection {
@@ -31,11 +30,7 @@ interface StravaConnection {
 }
 
 export function useStravaConnection(): StravaConnection {
-  const isFocused = useIsFocused();
-  // Another screen may have connected, and "Delete all data", which reloads the routes, disconnects.
-  const listing = useRoutes();
-  // eslint-disable-next-line react-hooks/exhaustive-deps -- both are reasons to look again
-  const [status, recheck] = useLoad(useCallback(() => app.strava.status(), [isFocused, listing]));
+  const [status, recheck] = useLoad(app.strava.status);
   return {
     status,
     recheck,

@@ -3,6 +3,9 @@ import { classOf } from '@/lib/wind/relative';
 
 // A chart is a row of even columns, a few pixels wide, whatever the length of the route.
 
+export const columnAt = (atM: number, lengthM: number, count: number): number =>
+  Math.min(count - 1, Math.floor((atM / (lengthM || 1)) * count));
+
 /** Sorts items into `count` columns by where they lie along `lengthM`. A column between two items takes the earlier. */
 export function intoColumns<Item>(
   items: readonly Item[],
@@ -11,9 +14,7 @@ export function intoColumns<Item>(
   count: number,
 ): Item[][] {
   const columns = Array.from({ length: count }, (): Item[] => []);
-  items.forEach((item, i) =>
-    columns[Math.min(count - 1, Math.floor((atM(item, i) / (lengthM || 1)) * count))].push(item),
-  );
+  items.forEach((item, i) => columns[columnAt(atM(item, i), lengthM, count)].push(item));
   for (let i = 1; i < count; i++) if (columns[i].length === 0) columns[i] = columns[i - 1].slice(-1);
   return columns;
 }

@@ -1,5 +1,11 @@
 import './seed';
 
+// A phone has no Buffer. Seeing Node's, the text decoder would take Expo's UTF-8-only polyfill for a complete one.
+const { Buffer } = globalThis;
+globalThis.Buffer = undefined;
+require('@exodus/bytes/encoding-lite.js');
+globalThis.Buffer = Buffer;
+
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...require('@gorhom/bottom-sheet/mock') }));
@@ -29,3 +35,9 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   default: 'DateTimePicker',
   DateTimePickerAndroid: { open: jest.fn() },
 }));
+
+// React reports its own errors on the console, so one there fails the test. Jest alone loads the CommonJS build of the
+// swipeable row, whose callbacks do not become worklets, and that complaint is let through.
+const errors = [];
+console.error = (...parts) => void (String(parts[0]).includes('are worklets and some are not') || errors.push(parts));
+afterEach(() => expect(errors.splice(0)).toEqual([]));

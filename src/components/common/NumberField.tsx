@@ -32,11 +32,12 @@ export function NumberField({ label, unit, value, step, min, max, whole, onChang
   const [typed, setTyped] = useState<{ text: string; symbol: string; values: number[] } | null>(null);
   const text = typed?.symbol === symbol && typed.values.includes(value) ? typed.text : String(shown);
   const checked = checkNumber(text, rule);
+  if (typed && typed.values.length > 1 && typed.values.at(-1) === value) setTyped({ ...typed, values: [value] });
 
   function enter(entered: string): void {
     const result = checkNumber(entered, rule);
     const next = 'value' in result ? clamp(result.value * size, min, max) : value;
-    // A saved value comes back a moment later, so the text belongs to the earlier ones too.
+    // A saved value comes back a moment later, and until then the text belongs to the earlier ones too.
     setTyped({ text: entered, symbol, values: [...(typed?.values ?? []), value, next] });
     onValidity?.('value' in result);
     if (next !== value) onChange(next);

@@ -13,12 +13,9 @@ export function UnreadableNotice({ why, onRemove }: { why: Unreadable['why']; on
   const question = { title: t('common.unreadable.removeTitle'), body: t('common.unreadable.removeBody') };
   const remove = async (): Promise<unknown> => (await confirm(t('common.remove'), question)) && onRemove();
   return (
-    <Notice
-      title={t(`common.unreadable.${why}`)}
-      action={
-        why === 'damaged' && <Button label={t('common.remove')} tone="destructive" scale="small" onPress={remove} />
-      }
-    />
+    <Notice title={t(`common.unreadable.${why}`)}>
+      {why === 'damaged' && <Button label={t('common.remove')} tone="destructive" scale="small" onPress={remove} />}
+    </Notice>
   );
 }
 

@@ -106,6 +106,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.hair,
     paddingVertical: space.xs,
+    paddingHorizontal: space.hair,
     borderRadius: radius.md,
     borderWidth: 1,
     borderColor: 'transparent',

@@ -21,7 +21,7 @@ export function SharesBar({ shares }: { shares: Shares }): ReactElement {
             pct > 0 && <View key={name} style={[styles.part, { flex: pct, backgroundColor: FILLS[name] }]} />,
         )}
       </Row>
-      <Row spread gap="hair">
+      <Row spread wrap gap="xs">
         {parts.map(({ name, pct }) => (
           <Text key={name} variant="tiny" color={windTextColors[name]} centred>
             <Text variant="smallStrong" color={windTextColors[name]}>{`${pct}%`}</Text>

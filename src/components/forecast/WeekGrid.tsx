@@ -4,7 +4,7 @@ import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { colors, radius, size, space } from '@/constants/theme';
 import { clamp, lerp, runsOf } from '@/lib/math';
 import type { Cell, Week } from '@/lib/wind/bestTime';
-import { clockTime, dayName, shortDay } from '@/utils/dates';
+import { clockTime, shortDay } from '@/utils/dates';
 import { costText } from '@/utils/windText';
 import { Card, Row } from '../common/Layout';
 import { Tappable } from '../common/Tappable';
@@ -35,7 +35,7 @@ function Day({ cells, bestMs, nowMs, onOpen }: DayProps): ReactElement {
   const { t } = useTranslation();
   const hours = useRef<View>(null);
   const [best] = cells.filter(({ obstacle }) => !obstacle).sort((a, b) => b.merit - a.merit);
-  const day = dayName(cells[0].departureMs, nowMs);
+  const day = shortDay(cells[0].departureMs, nowMs);
   const spoken = best?.rating
     ? t('best.dayBest', { day, time: clockTime(best.departureMs), cost: costText(best.rating.figures.windCostMin) })
     : t('best.dayNone', { day });
@@ -58,7 +58,7 @@ function Day({ cells, bestMs, nowMs, onOpen }: DayProps): ReactElement {
       style={styles.day}
     >
       <Text variant="tiny" color={colors.soft} maxFontSizeMultiplier={MOST_TEXT_SCALE} style={styles.name}>
-        {shortDay(cells[0].departureMs, nowMs)}
+        {day}
       </Text>
       <View ref={hours} collapsable={false} testID="week-hours" style={styles.hours}>
         {HOURS.map((hour) => {

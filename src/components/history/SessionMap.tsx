@@ -2,7 +2,8 @@ import { useMemo, type ReactElement } from 'react';
 import { boundsOf } from '@/lib/geo/frame';
 import { runsOf } from '@/lib/math';
 import { windMetAt, type RidePoint } from '@/lib/ride/session';
-import { intoColumns, meanWind } from '@/utils/columns';
+import type { WindTone } from '@/lib/wind/along';
+import { columnAt, intoColumns, meanWind } from '@/utils/columns';
 import { Card } from '../common/Layout';
 import { Legend } from '../map/Legend';
 import { RouteMap } from '../map/RouteMap';
@@ -16,8 +17,7 @@ function trackLines(points: readonly RidePoint[], distanceM: number): MapLine[] 
   const tones = intoColumns(points, ({ atM }) => atM, distanceM, MOST_LINES).map(
     (column) => meanWind(column.map(windMetAt))?.tone ?? 'unknown',
   );
-  const toneAt = ({ atM }: RidePoint): (typeof tones)[number] =>
-    tones[Math.min(MOST_LINES - 1, Math.floor((atM / (distanceM || 1)) * MOST_LINES))];
+  const toneAt = ({ atM }: RidePoint): WindTone => tones[columnAt(atM, distanceM, MOST_LINES)];
   return runsOf(points, ({ part }) => part).flatMap((part) => {
     const ridden = points.slice(part.from, part.to);
     return runsOf(ridden, toneAt).map(({ key, from, to }) => ({

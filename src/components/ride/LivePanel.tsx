@@ -5,6 +5,7 @@ import { colors, windTextColors } from '@/constants/theme';
 import { useNow } from '@/hooks/usePhone';
 import { useRide, useSpeed } from '@/hooks/useRide';
 import { useFormat } from '@/hooks/useSettings';
+import { isStale } from '@/lib/ride/liveWind';
 import { relativeWind } from '@/lib/wind/relative';
 import { updatedLabel } from '@/utils/dates';
 import { dotted, plain } from '@/utils/numbers';
@@ -68,7 +69,7 @@ export function LivePanel(): ReactElement {
         <Text color={colors.soft}>
           {sample ? dotted(rest, gustAndTemp(sample, format)) : t('ride.windUnknownBody')}
         </Text>
-        {wind?.stale && (
+        {wind && isStale(wind, nowMs) && (
           <Note color={colors.caution}>{dotted(t('ride.stale'), updatedLabel(wind.fetchedAtMs, nowMs))}</Note>
         )}
       </Column>

@@ -20,8 +20,6 @@ export function DayPlanCard({ route, direction }: { route: RouteSummary; directi
   const format = useFormat();
   const usualKmh = useSetting('assumedSpeedKmh');
   const [isOpen, setOpen] = useState(false);
-  // Going back to the usual speed also drops what was typed.
-  const [resets, setResets] = useState(0);
   const { speedKmh, stops, onlyDirection } = route.plan;
   const change = (patch: Partial<DayPlan>): Promise<boolean> =>
     changeRoute(route.id, ({ plan }) => ({ plan: { ...plan, ...patch } }));
@@ -46,7 +44,6 @@ export function DayPlanCard({ route, direction }: { route: RouteSummary; directi
       {isOpen && (
         <Card>
           <SpeedField
-            key={resets}
             label={t('plan.ownSpeed')}
             kmh={speedKmh ?? usualKmh}
             onChange={(kmh) => change({ speedKmh: kmh })}
@@ -56,7 +53,7 @@ export function DayPlanCard({ route, direction }: { route: RouteSummary; directi
               label={t('plan.useDefault')}
               tone="quiet"
               scale="small"
-              onPress={() => change({ speedKmh: null }).then(() => setResets(resets + 1))}
+              onPress={() => change({ speedKmh: null })}
             />
           )}
           <Segmented

@@ -33,8 +33,6 @@ export function ImportSheet({ onClose }: { onClose: () => void }): ReactElement 
   const closingFirst = (next: () => unknown) => (): unknown => (onClose(), next());
   // A file is judged by its content, so both rows open the same chooser.
   const chooseFiles = closingFirst(importChosenFiles);
-  // Backing out of Strava's consent leaves the rider here.
-  const fromStrava = async (): Promise<unknown> => (await openStrava()) && onClose();
 
   return (
     <BottomSheet
@@ -57,7 +55,7 @@ export function ImportSheet({ onClose }: { onClose: () => void }): ReactElement 
         </Row>
         <LinkCard icon="document-outline" title={t('importing.gpx')} onPress={chooseFiles} />
         <LinkCard icon="watch-outline" title={t('importing.fit')} onPress={chooseFiles} />
-        <LinkCard icon="cloud-download-outline" title={t('importing.strava')} onPress={fromStrava} />
+        <LinkCard icon="cloud-download-outline" title={t('importing.strava')} onPress={openStrava} />
         <LinkCard
           icon="sync-outline"
           title={t('importing.generate')}

@@ -46,11 +46,12 @@ export const RouteCard = memo(function RouteCard({ route, glance }: RouteRow): R
       renderRightActions={Bin}
       onSwipeableOpenStartDrag={() => (isSwiping.current = true)}
       onSwipeableWillOpen={askToDelete}
+      onSwipeableClose={() => (isSwiping.current = false)}
     >
       <Tappable
         accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
         onAccessibilityAction={askToDelete}
-        onPressIn={() => (isSwiping.current = false)}
+
         onPress={() => isSwiping.current || router.navigate(`/route/${id}`)}
         style={[cardStyle, styles.card]}
       >

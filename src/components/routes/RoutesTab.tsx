@@ -17,9 +17,15 @@ export function RoutesTab(): ReactElement {
   const { t } = useTranslation();
   const listing = useRoutes();
   const [isImporting, setImporting] = useState(false);
-  const isFocused = useIsFocused();
+
   const bottom = useSafeAreaInsets().bottom + space.xl;
-  if (isImporting && !isFocused) setImporting(false);
+  // The sheet waits beneath Strava's screens, so that backing out returns to it. A new route closes it.
+  const [listed, setListed] = useState(listing);
+  if (listed !== listing) {
+    setListed(listing);
+    setImporting(false);
+  }
+  const isFocused = useIsFocused();
 
   return (
     <>
@@ -45,7 +51,7 @@ export function RoutesTab(): ReactElement {
         onPress={() => setImporting(true)}
         style={[styles.add, { bottom }]}
       />
-      {isImporting && <ImportSheet onClose={() => setImporting(false)} />}
+      {isImporting && isFocused && <ImportSheet onClose={() => setImporting(false)} />}
     </>
   );
 }

@@ -1,10 +1,12 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useIsFocused } from 'expo-router';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { resetSettings, useData, useUnreadableSettings } from '@/hooks/useData';
 import { useBuild } from '@/hooks/usePhone';
 import { changeSettings, useSetting } from '@/hooks/useSettings';
 import { openStrava, useStravaConnection } from '@/hooks/useStrava';
 import { UNIT_SYSTEMS, WIND_UNITS } from '@/lib/settings';
+import { useRoutes } from '@/stores/shelves';
 import { describeFailure } from '@/utils/failureText';
 import { fileSize } from '@/utils/numbers';
 import { Button } from '../common/Button';
@@ -59,7 +61,10 @@ function Riding(): ReactElement {
 
 function Strava(): ReactElement {
   const { t } = useTranslation();
-  const { status, disconnect } = useStravaConnection();
+  const { status, recheck, disconnect } = useStravaConnection();
+  // Another screen may have connected, and "Delete all data", which reloads the routes, disconnects.
+  const [isFocused, routes] = [useIsFocused(), useRoutes()];
+  useEffect(recheck, [recheck, isFocused, routes]);
   const known = status.status === 'done' ? status.value : null;
   return (
     <Section title={t('strava.title')}>
@@ -70,10 +75,11 @@ function Strava(): ReactElement {
             ? describeFailure(status.error).title
             : t('common.loading')}
       </Note>
-      {known === 'connected' ? (
-        <Button label={t('strava.disconnect')} onPress={disconnect} />
-      ) : (
+      {known !== 'connected' && (
         <Button label={t(known === 'reconnect' ? 'strava.reconnect' : 'strava.connect')} onPress={openStrava} />
+      )}
+      {(known === 'connected' || known === 'reconnect') && (
+        <Button label={t('strava.disconnect')} onPress={disconnect} />
       )}
     </Section>
   );

@@ -1,7 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { space } from '@/constants/theme';
+import { radius, shadow, space } from '@/constants/theme';
 import { hideToast, useOverlays } from '@/stores/overlays';
 import { Notice } from '../common/Notice';
 import { Tappable } from '../common/Tappable';
@@ -24,7 +24,7 @@ export function Toast(): ReactElement | null {
   const isDone = toast.tone === 'done';
   return (
     <View style={[styles.place, { top }]}>
-      <Tappable onPress={hideToast}>
+      <Tappable onPress={hideToast} style={styles.lifted}>
         <Notice
           title={toast.title}
           detail={toast.detail}
@@ -36,4 +36,7 @@ export function Toast(): ReactElement | null {
   );
 }
 
-const styles = StyleSheet.create({ place: { position: 'absolute', left: space.lg, right: space.lg } });
+const styles = StyleSheet.create({
+  place: { position: 'absolute', left: space.lg, right: space.lg },
+  lifted: { borderRadius: radius.lg, boxShadow: shadow },
+});

@@ -35,3 +35,7 @@ export function staleWind(
   const wind = last && nowMs - last.fetchedAtMs < HOUR_MS ? last : (standIn?.wind ?? last);
   return wind && { ...wind, stale: true };
 }
+
+/** A value is also stale when its refresh is well overdue, as it is while there is no position to ask for. */
+export const isStale = ({ stale, fetchedAtMs }: LiveWind, nowMs: number): boolean =>
+  stale || nowMs - fetchedAtMs > 1.5 * WIND_REFRESH_MS;

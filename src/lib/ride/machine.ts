@@ -68,3 +68,9 @@ export function advance(state: RideState, fix: Fix, route: Line | null): [RideSt
   };
   return [{ phase: 'recording', tally, clockMs: state.clockMs + passedMs, motion, progress }, step];
 }
+
+/** With the GPS off the rider may go anywhere, so the next fix must not be judged by the last one. */
+export function loseSight(state: RideState): RideState {
+  const headingDeg = state.phase === 'idle' ? null : state.motion.headingDeg;
+  return { ...state, motion: { ...NO_MOTION, headingDeg }, progress: { ...NO_PROGRESS, atM: state.progress.atM } };
+}

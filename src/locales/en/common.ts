@@ -1,6 +1,6 @@
 export const common = {
   tabs: { index: 'Routes', ride: 'Ride', history: 'History', settings: 'Settings' },
-  demo: 'Demo data: made-up weather and routes',
+  demo: 'Demo data: invented weather and routes',
   back: 'Back',
   cancel: 'Cancel',
   close: 'Close',

@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import type { Clock, Locator, Notifier, Signal, System } from '@/device/types';
 import { failAs } from '@/lib/failure';
+import { loseSight } from '@/lib/ride/machine';
 import { NO_PROGRESS } from '@/lib/ride/progress';
 import type { SessionSummary } from '@/lib/ride/session';
 import type { Settings } from '@/lib/settings';
@@ -72,6 +73,7 @@ export function createRide(parts: Parts): Ride {
     system.keepAwake(isRecording);
     raiseAlerts();
     const canWatch = isWatched && store.getState().access === 'granted';
+    if (!isRecording && !canWatch) store.setState(({ state }) => ({ state: loseSight(state) }));
     await locator.setMode(isRecording ? 'record' : canWatch ? 'watch' : 'off').catch(shrug);
   }
 
