@@ -46,10 +46,11 @@ export function createGenerator({ builder }: { builder: RouteBuilder }): RouteGe
     for (const headingDeg of HEADINGS_DEG) {
       for (let tries = 0, scale = fittingScale; tries < TRIES_PER_HEADING; tries++) {
         if (requests === MAX_REQUESTS || found.length === CANDIDATES) return;
+        requests++;
         const draft = await tryRoute(wish, headingDeg, scale, signal);
         const fits = draft !== null && isNearTarget(draft.distanceM, wish.targetM);
         if (fits && isWorthShowing(draft)) found.push(draft);
-        onProgress?.(Math.max(++requests / MAX_REQUESTS, found.length / CANDIDATES));
+        onProgress?.(Math.max(requests / MAX_REQUESTS, found.length / CANDIDATES));
 
         if (draft) scale = clamp((scale * wish.targetM) / draft.distanceM, SCALE.min, SCALE.max);
         if (fits) fittingScale = scale;

@@ -14,7 +14,8 @@ const BY_BICYCLE = { profile: 'trekking', 'profile:allow_ferries': 0, 'profile:a
 const WITHOUT_SPURS = { 'profile:correctMisplacedViaPoints': 1, 'profile:correctMisplacedViaPointsDistance': 0 };
 
 const featureSchema = z.object({ geometry: z.object({ coordinates: z.array(z.array(z.number()).min(2)) }) });
-const replySchema = z.object({ features: z.array(featureSchema).min(1) });
+/** Waypoints may follow the track as features of their own. */
+const replySchema = z.object({ features: z.tuple([featureSchema], z.unknown()) });
 
 /** Errors are plain text, which a proxy may pass on with status 200. */
 function faultOf({ status, body }: Reply): FailureCode | null {
