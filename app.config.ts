@@ -75,7 +75,7 @@ const config: ExpoConfig = {
   plugins: [
     './plugins/withoutRemoteWakeUps.ts',
     './plugins/withLargeStore.ts',
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 220, backgroundColor: GROUND }],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     ['expo-notifications', { icon: './assets/mark.png' }],

@@ -38,6 +38,11 @@ function forbiddenIn(folder, row) {
   return patterns;
 }
 
+const WHOLE_LIBRARIES = ['date-fns', '@expo/vector-icons'].map((name) => ({
+  name,
+  message: 'Import one part, or all of it is bundled.',
+}));
+
 const importRules = [
   { files: ['app/**'], patterns: [folders(BEHIND_HOOKS)] },
   ...LAYERS.flatMap((row, i) =>
@@ -46,7 +51,7 @@ const importRules = [
 ].map(({ files, patterns }) => ({
   files,
   ignores: TESTS,
-  rules: { 'no-restricted-imports': ['error', { patterns }] },
+  rules: { 'no-restricted-imports': ['error', { patterns, paths: WHOLE_LIBRARIES }] },
 }));
 
 const HERMES_LACKS = [

@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import type { Direction, Route, RouteSummary } from '@/lib/track/route';
 import { t } from '@/locales/i18n';
 import { app } from '@/startup/app';
-import { noteOutlook } from '@/stores/outlooks';
 import { ask, askName, attempt, confirm, showProblem } from '@/stores/overlays';
 import { routeShelf } from '@/stores/shelves';
 
@@ -30,7 +29,6 @@ export async function removeRoute(id: string): Promise<void> {
   await attempt(async () => {
     await app.storage.routes.remove(id);
     routeShelf.drop(id);
-    noteOutlook(id, null);
     if (app.ride.store.getState().guide?.route.id === id) app.ride.unfollow();
   });
 }

@@ -4,11 +4,10 @@ import { Failure, type FailureCode } from '@/lib/failure';
 import { MINUTE_MS } from '@/lib/time';
 import type { Route, RouteSummary } from '@/lib/track/route';
 import type { Course } from '@/lib/wind/course';
-import { outlookBasis, outlookOf } from '@/lib/wind/outlook';
+import { outlookBasis } from '@/lib/wind/outlook';
 import { itineraryOf, type Itinerary } from '@/lib/wind/pacing';
 import type { RouteForecast } from '@/lib/wind/weather';
 import { openRoute, refreshForecast, useOpenRoute } from '@/stores/openRoute';
-import { noteOutlook } from '@/stores/outlooks';
 import { LOADING, routeShelf, useRoutes, type Loadable } from '@/stores/shelves';
 import { useNow, useOnline } from './usePhone';
 import { useSetting } from './useSettings';
@@ -33,8 +32,6 @@ export interface PlannedRoute {
 
 /** How often an open screen looks whether its forecast has expired, or a failed request can be tried again. */
 const RECHECK_MS = 5 * MINUTE_MS;
-/** The list's answers are worked out once the screen has been drawn. */
-const OUTLOOK_AFTER_MS = 150;
 
 /** Opens a route for as long as the screen has focus, and keeps its forecast current. */
 export function useRoute(id: string): [Loadable<PlannedRoute>, retry: () => void] {
@@ -65,12 +62,6 @@ export function useRoute(id: string): [Loadable<PlannedRoute>, retry: () => void
   useEffect(() => {
     if (isFocused) void refreshForecast();
   }, [loaded, isFocused, online, checkedMs]);
-
-  useEffect(() => {
-    if (!itinerary || !forecast || !basis) return;
-    const timer = setTimeout(() => noteOutlook(id, outlookOf(itinerary, forecast, basis)), OUTLOOK_AFTER_MS);
-    return () => clearTimeout(timer);
-  }, [id, itinerary, forecast, basis]);
 
   const retry = (): void => void routeShelf.load().then(() => openRoute(id));
   if (found.status === 'failed') return [found, retry];

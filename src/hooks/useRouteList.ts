@@ -1,13 +1,15 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useIsFocused } from 'expo-router';
+import { useDeferredValue, useEffect, useMemo, useState } from 'react';
 import { Failure } from '@/lib/failure';
+import type { LatLon } from '@/lib/geo/sphere';
 import { findRoutes, ROUTE_ORDERS, type RouteOrder } from '@/lib/track/names';
 import type { RouteSummary } from '@/lib/track/route';
 import { courseOf } from '@/lib/wind/course';
-import { glanceAt, outlookBasis, outlookOf, type Glance } from '@/lib/wind/outlook';
-import { itineraryOf } from '@/lib/wind/pacing';
+import { glanceAt, outlookBasis, type Glance } from '@/lib/wind/outlook';
+import type { RouteForecast } from '@/lib/wind/weather';
 import { t } from '@/locales/i18n';
 import { app } from '@/startup/app';
-import { noteOutlook, useOutlooks } from '@/stores/outlooks';
+import { isOutlookVoid, noteOutlook, useOutlooks } from '@/stores/outlooks';
 import { attempt, showDone } from '@/stores/overlays';
 import { routeShelf } from '@/stores/shelves';
 import { useNow } from './usePhone';
@@ -26,7 +28,7 @@ interface RouteList {
   nextOrder: () => void;
 }
 
-/** The list reads summaries and stored answers. It loads no track and sends no request. */
+/** The list reads summaries and stored answers, and sends no request. */
 export function useRouteList(routes: RouteSummary[]): RouteList {
   const [query, setQuery] = useState('');
   const [order, setOrder] = useState<RouteOrder>('newest');
@@ -34,6 +36,12 @@ export function useRouteList(routes: RouteSummary[]): RouteList {
   const speedKmh = useSetting('assumedSpeedKmh');
   const tickMs = useNow();
   const searched = useDeferredValue(query);
+
+  // After a change of speed or plan, the few routes that had an answer get a new one from the cache.
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (isFocused) void answerEach(routes.filter(isOutlookVoid), app.forecasts.cached);
+  }, [isFocused, routes]);
 
   const found = useMemo(() => findRoutes(routes, searched, order), [routes, searched, order]);
   const rows = useMemo(() => {
@@ -49,25 +57,34 @@ export function useRouteList(routes: RouteSummary[]): RouteList {
   return { rows, query, setQuery, order, nextOrder };
 }
 
-/** Fetches the forecast of each starred route, one request at a time, and stops at the first that fails. */
-export async function refreshStarred(): Promise<void> {
-  const starred = routeShelf.all().filter((route) => route.starred);
-  await attempt(async () => {
-    let count = 0;
-    for (const { id } of starred) {
-      // One damaged track must not keep the others from their forecast.
-      const route = await app.storage.routes.load(id).catch(() => null);
-      if (!route) continue;
-      const course = courseOf(route);
-      const { forecast, failure } = await app.forecasts.load(course.places, { force: true });
-      if (failure) throw new Failure(failure);
-      const { assumedSpeedKmh } = app.preferences.store.getState().settings;
-      noteOutlook(
-        id,
-        outlookOf(itineraryOf(course, route.plan, assumedSpeedKmh), forecast, outlookBasis(route, assumedSpeedKmh)),
-      );
-      count++;
-    }
-    showDone({ title: starred.length > 0 ? t('routes.refreshed', { count }) : t('routes.noStars') });
-  });
+/** Gives each route its answer from the forecast that `forecastAt` finds, one route at a time. Returns how many got one. */
+async function answerEach(
+  routes: RouteSummary[],
+  forecastAt: (places: LatLon[]) => Promise<RouteForecast>,
+): Promise<number> {
+  let count = 0;
+  for (const { id } of routes) {
+    // One damaged track must not keep the others from their answer.
+    const course = await app.storage.routes.load(id).then(courseOf, () => null);
+    if (!course) continue;
+    noteOutlook(id, course, await forecastAt(course.places));
+    count++;
+  }
+  return count;
 }
+
+async function fetchForecast(places: LatLon[]): Promise<RouteForecast> {
+  const { forecast, failure } = await app.forecasts.load(places, { force: true });
+  if (failure) throw new Failure(failure);
+  return forecast;
+}
+
+/** Fetches the forecast of each starred route, and stops at the first request that fails. */
+export const refreshStarred = (): Promise<void> =>
+  attempt(async () => {
+    const count = await answerEach(
+      routeShelf.all().filter(({ starred }) => starred),
+      fetchForecast,
+    );
+    showDone({ title: count > 0 ? t('routes.refreshed', { count }) : t('routes.noStars') });
+  });

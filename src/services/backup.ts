@@ -1,4 +1,4 @@
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import type { Clock, Files, IncomingFile } from '@/device/types';
 import { failAs } from '@/lib/failure';
 import { lerp } from '@/lib/math';

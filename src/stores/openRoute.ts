@@ -4,6 +4,7 @@ import type { Direction, TrackPoint } from '@/lib/track/route';
 import { courseOf, type Course } from '@/lib/wind/course';
 import { coverageOf, type RouteForecast } from '@/lib/wind/weather';
 import { app } from '@/startup/app';
+import { noteOutlook } from './outlooks';
 import { LOADING, settle, type Loadable } from './shelves';
 
 interface OpenRoute {
@@ -36,15 +37,20 @@ export const closeRoute = (): void => useOpenRoute.setState(CLOSED);
 const isSameForecast = (a: RouteForecast, b: RouteForecast): boolean =>
   a.every((place, i) => place?.fetchedAtMs === b[i]?.fetchedAtMs);
 
+/** The list's answer is worked out once the screen has been drawn. */
+const OUTLOOK_AFTER_MS = 150;
+
 /** Asks the service only for what the cache lacks, unless forced. */
 export async function refreshForecast({ force = false } = {}): Promise<void> {
-  const { track } = useOpenRoute.getState();
-  if (track.status !== 'done') return;
-  const { forecast, failure } = await app.forecasts.load(track.value.course.places, { force });
+  const { id, track } = useOpenRoute.getState();
+  if (id === null || track.status !== 'done') return;
+  const { course } = track.value;
+  const { forecast, failure } = await app.forecasts.load(course.places, { force });
   useOpenRoute.setState((open) => {
     if (open.track !== track) return open;
     return { failure, forecast: open.forecast && isSameForecast(open.forecast, forecast) ? open.forecast : forecast };
   });
+  setTimeout(() => noteOutlook(id, course, forecast), OUTLOOK_AFTER_MS);
 }
 
 export async function openRoute(id: string): Promise<void> {

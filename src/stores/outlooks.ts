@@ -1,7 +1,11 @@
 import { create } from 'zustand';
-import { isFresh } from '@/lib/wind/weather';
-import type { Outlook } from '@/lib/wind/outlook';
+import type { RouteSummary } from '@/lib/track/route';
+import type { Course } from '@/lib/wind/course';
+import { outlookBasis, outlookOf, type Outlook } from '@/lib/wind/outlook';
+import { itineraryOf } from '@/lib/wind/pacing';
+import { isFresh, type RouteForecast } from '@/lib/wind/weather';
 import { app } from '@/startup/app';
+import { routeShelf } from './shelves';
 
 /** The one-line answers of the Routes list, by route id. They are a cache, so losing them loses nothing. */
 export const useOutlooks = create<{ outlooks: Record<string, Outlook> }>(() => ({ outlooks: {} }));
@@ -13,12 +17,32 @@ export async function loadOutlooks(): Promise<void> {
 /** Keeps the stored value far below the store's limit, however many routes are starred. */
 const MOST_OUTLOOKS = 200;
 
-export function noteOutlook(routeId: string, outlook: Outlook | null): void {
-  const { [routeId]: _replaced, ...others } = useOutlooks.getState().outlooks;
-  const entries = Object.entries(outlook ? { ...others, [routeId]: outlook } : others);
-  const outlooks = Object.fromEntries(
-    entries.filter(([, { fetchedAtMs }]) => isFresh(fetchedAtMs, app.clock.now())).slice(-MOST_OUTLOOKS),
+const assumedSpeedKmh = (): number => app.preferences.store.getState().settings.assumedSpeedKmh;
+
+/** Works out a route's answers while its track is at hand. A route that has been deleted meanwhile gets none. */
+export function noteOutlook(id: string, course: Course, forecast: RouteForecast): void {
+  const route = routeShelf.all().find((other) => other.id === id);
+  if (!route) return;
+  const outlook = outlookOf(
+    itineraryOf(course, route.plan, assumedSpeedKmh()),
+    forecast,
+    outlookBasis(route, assumedSpeedKmh()),
   );
+  const { [id]: _replaced, ...others } = useOutlooks.getState().outlooks;
+  const fresh = Object.entries(outlook ? { ...others, [id]: outlook } : others).filter(([, { fetchedAtMs }]) =>
+    isFresh(fetchedAtMs, app.clock.now()),
+  );
+  const outlooks = Object.fromEntries(fresh.slice(-MOST_OUTLOOKS));
   useOutlooks.setState({ outlooks });
   app.storage.outlooks.write(outlooks).catch(() => {});
+}
+
+/** Whether a route's answers are fresh, but were worked out for another speed or plan. */
+export function isOutlookVoid(route: RouteSummary): boolean {
+  const outlook = useOutlooks.getState().outlooks[route.id];
+  return (
+    !!outlook &&
+    isFresh(outlook.fetchedAtMs, app.clock.now()) &&
+    outlook.basis !== outlookBasis(route, assumedSpeedKmh())
+  );
 }

@@ -41,6 +41,8 @@ interface Overlays {
 /** What floats above the screens. */
 export const useOverlays = create<Overlays>(() => ({ toast: null, dialogs: [], task: null }));
 
+export const useIsCovered = (): boolean => useOverlays(({ task, dialogs }) => task !== null || dialogs.length > 0);
+
 export const showDone = (message: Message): void => useOverlays.setState({ toast: { ...message, tone: 'done' } });
 export const showProblem = (message: Message): void => useOverlays.setState({ toast: { ...message, tone: 'failed' } });
 export const hideToast = (): void => useOverlays.setState({ toast: null });

@@ -198,3 +198,15 @@ test('a field shows its value again when that changes elsewhere', async () => {
   await press('Use my usual speed');
   expect(screen.getByLabelText('Speed on this route')).toHaveDisplayValue('25');
 });
+
+test('a card’s answer follows a change of speed, from the cache', async () => {
+  const phone = await open(NORTH);
+  await press('Back');
+  const savedMin = () => Number(/saves (\d+) min/.exec(screen.getByText(/^Now:/).props.children)[1]);
+  const at25 = savedMin();
+  await press('Settings');
+  await type('Assumed average speed', '12');
+  await press('Routes');
+  expect(savedMin()).toBeGreaterThan(at25);
+  expect(phone.forecastRequests).toHaveLength(1);
+});

@@ -14,7 +14,7 @@ import { colors, size, space } from '@/constants/theme';
 import { useArrivals, useBoot } from '@/hooks/useBoot';
 import { useBuild } from '@/hooks/usePhone';
 import { i18n } from '@/locales/i18n';
-import { useOverlays } from '@/stores/overlays';
+import { useIsCovered } from '@/stores/overlays';
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/States';
 import { Text } from '../common/Text';
@@ -40,7 +40,7 @@ function Frame({ children }: { children: ReactNode }): ReactElement {
 function Screens({ children }: { children: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const { isDemo } = useBuild();
-  const isCovered = useOverlays(({ task, dialogs }) => task !== null || dialogs.length > 0);
+  const isCovered = useIsCovered();
   useArrivals();
   useEffect(hideSplash, []);
   return (

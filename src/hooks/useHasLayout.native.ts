@@ -1,0 +1,2 @@
+/** On a phone, a screen beneath another keeps its size. */
+export const useHasLayout = (): boolean => true;
