@@ -54,7 +54,7 @@ export const shadow = `0 6px 28px 12px ${colors.ground}`;
 
 export const opacity = { pressed: 0.65, disabled: 0.4 } as const;
 
-export const fonts = { regular: 'Inter_400Regular', medium: 'Inter_600SemiBold', bold: 'Inter_700Bold' } as const;
+const fonts = { regular: 'Inter_400Regular', medium: 'Inter_600SemiBold', bold: 'Inter_700Bold' } as const;
 
 const face = (fontFamily: string, fontSize: number, lineHeight: number, letterSpacing = 0): TextStyle => ({
   fontFamily,

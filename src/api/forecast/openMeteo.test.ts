@@ -84,13 +84,13 @@ test('covers a past ride that ends just before midnight', async () => {
   expect(sampleAt(series, endMs)).toMatchObject({ tempC: 15 });
 });
 
-test('looks up an old ride in the historical forecast, and waits 10 s at most', async () => {
+test('asks the one host for past rides too, and waits 10 s at most', async () => {
   await start();
   const request = jest.spyOn(axios, 'request').mockResolvedValue({ status: 200, data: '{"latitude":48}' });
   for (const days of [10, 200]) await createOpenMeteo().past([MUNICH], Date.now() - days * DAY_MS, Date.now());
   expect(request.mock.calls.map(([{ url, timeout }]) => [new URL(url).host, timeout])).toEqual([
     ['api.open-meteo.com', 10_000],
-    ['historical-forecast-api.open-meteo.com', 10_000],
+    ['api.open-meteo.com', 10_000],
   ]);
   request.mockRestore();
 });

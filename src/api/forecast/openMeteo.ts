@@ -1,29 +1,26 @@
 import { Mutex } from 'async-mutex';
 import { Failure } from '@/lib/failure';
 import type { LatLon } from '@/lib/geo/sphere';
-import { DAY_MS, HOUR_MS, SECOND_MS } from '@/lib/time';
+import { HOUR_MS, SECOND_MS } from '@/lib/time';
 import { encodeFields, isBusy, joinUrl, send } from '../http';
 import { HOURLY_VARIABLES, readReply } from './reply';
 import { FORECAST_DAYS, PAST_DAYS, type ForecastClient } from './types';
 
-const FORECAST_URL = 'https://api.open-meteo.com';
-const HISTORY_URL = 'https://historical-forecast-api.open-meteo.com';
-/** The forecast's own address holds data for about 90 days back. */
-const RECENT_MS = 85 * DAY_MS;
-
 interface Options {
-  /** Replaces both of Open-Meteo's addresses. */
   baseUrl?: string;
   timeoutMs?: number;
 }
 
 const utcDate = (timeMs: number): string => new Date(timeMs).toISOString().slice(0, 10);
 
-export function createOpenMeteo({ baseUrl, timeoutMs = 10 * SECOND_MS }: Options = {}): ForecastClient {
+export function createOpenMeteo({
+  baseUrl = 'https://api.open-meteo.com',
+  timeoutMs = 10 * SECOND_MS,
+}: Options = {}): ForecastClient {
   // The service runs one request for each address at a time, and refuses a long queue.
   const turn = new Mutex();
 
-  async function ask(defaultUrl: string, places: readonly LatLon[], range: Record<string, string | number>) {
+  async function ask(places: readonly LatLon[], range: Record<string, string | number>) {
     const query = encodeFields({
       latitude: places.map(({ lat }) => lat).join(','),
       longitude: places.map(({ lon }) => lon).join(','),
@@ -33,16 +30,17 @@ export function createOpenMeteo({ baseUrl, timeoutMs = 10 * SECOND_MS }: Options
       timeformat: 'unixtime',
       ...range,
     });
-    const url = joinUrl(baseUrl ?? defaultUrl, `/v1/forecast?${query}`);
+    const url = joinUrl(baseUrl, `/v1/forecast?${query}`);
     const { status, body } = await turn.runExclusive(() => send({ url, timeout: timeoutMs }));
     if (status !== 200) throw new Failure(isBusy(status) ? 'busy' : 'badReply');
     return readReply(body, places.length);
   }
 
   return {
-    forecast: (places) => ask(FORECAST_URL, places, { forecast_days: FORECAST_DAYS, past_days: PAST_DAYS }),
+    forecast: (places) => ask(places, { forecast_days: FORECAST_DAYS, past_days: PAST_DAYS }),
+    // The service keeps about 90 days, and refuses an older date.
     past: (places, fromMs, toMs) =>
-      ask(Date.now() - fromMs < RECENT_MS ? FORECAST_URL : HISTORY_URL, places, {
+      ask(places, {
         start_date: utcDate(fromMs),
         end_date: utcDate(toMs + HOUR_MS),
       }),

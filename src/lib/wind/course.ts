@@ -7,8 +7,8 @@ import { gradeBetween, heightAt, reverseProfile, type Profile } from '../track/p
 import type { Direction, Route } from '../track/route';
 import { placeKey, roundPlace } from './weather';
 
-export const SEGMENT_M = 500;
-const SAMPLE_POINTS = 8;
+const SEGMENT_M = 500;
+export const SAMPLE_POINTS = 8;
 
 export interface Segment {
   startM: number;

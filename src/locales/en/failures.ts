@@ -13,7 +13,7 @@ export const failures = {
   fileTooLarge: { title: 'This file is over 20 MB', detail: 'Export a shorter part of it, or one with fewer points.' },
   fileUnavailable: {
     title: 'Couldn’t open or write the file',
-    detail: 'If it is in the cloud, download it first. Check that the phone has free space.',
+    detail: 'It may have been moved or not be downloaded yet, or storage may be full.',
   },
   readFailed: { title: 'Couldn’t read the phone’s storage', detail: 'Nothing has been lost or changed.' },
   saveFailed: {
