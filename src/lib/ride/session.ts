@@ -78,7 +78,7 @@ export function windMetAt({ headComponentMs, windSpeedMs }: RidePoint): WindMet 
   return { headMs: headComponentMs, windSpeedMs, class: classOf(windSpeedMs > 0 ? headComponentMs / windSpeedMs : 0) };
 }
 
-export function summariseWind(points: readonly RidePoint[]): WindSummary | null {
+function summariseWind(points: readonly RidePoint[]): WindSummary | null {
   const metres = { head: 0, cross: 0, tail: 0 };
   let headSum = 0;
   for (let i = 1; i < points.length; i++) {

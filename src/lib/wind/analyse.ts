@@ -35,7 +35,7 @@ export interface Analysis {
   modelS: Float64Array;
 }
 
-export const scoreOf = (avgHeadMs: number, maxRainProbPct: number | null): number =>
+const scoreOf = (avgHeadMs: number, maxRainProbPct: number | null): number =>
   avgHeadMs * -10 - (maxRainProbPct ?? 0) * 0.1;
 
 const higher = (a: number | null, b: number | null): number | null => (a === null || (b !== null && b > a) ? b : a);

@@ -40,7 +40,6 @@ const rank = (headsUp: HeadsUp): number => WORST_FIRST.indexOf(isDownpour(headsU
 
 /** The app recommends no departure that has one of these. */
 const DANGERS = WORST_FIRST.slice(0, WORST_FIRST.indexOf('gusts') + 1);
-export const isDangerous = ({ kind }: { kind: HazardKind }): boolean => DANGERS.includes(kind);
 
 /** Worth a notification on the road. */
 export const isSerious = (headsUp: HeadsUp): boolean => rank(headsUp) <= WORST_FIRST.indexOf('sideGusts');
@@ -65,7 +64,7 @@ export function slowerClock({ pacing, modelS }: Analysis, from = 0): SlowerClock
 }
 
 /** The ride on each clock that heads-ups are checked on. */
-export function timelinesOf(analysis: Analysis, from = 0): { clockMs: Float64Array; passages: Passage[] }[] {
+function timelinesOf(analysis: Analysis, from = 0): { clockMs: Float64Array; passages: Passage[] }[] {
   const { pacing, passages, forecast, departureMs } = analysis;
   const planned = { clockMs: pacing.clockMs, passages };
   const slower = slowerClock(analysis, from);

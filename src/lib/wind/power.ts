@@ -8,7 +8,7 @@ export interface Rider {
   airKgM3: number;
 }
 
-export const TYPICAL_RIDER: Rider = { massKg: 85, cdaM2: 0.36, crr: 0.005, airKgM3: 1.225 };
+const TYPICAL_RIDER: Rider = { massKg: 85, cdaM2: 0.36, crr: 0.005, airKgM3: 1.225 };
 /** Forecasts are for 10 m above ground. This much of that wind reaches a rider. */
 export const RIDER_HEIGHT_FACTOR = 0.6;
 

@@ -17,7 +17,7 @@ export interface Rating extends Risks {
 }
 
 /** A smaller gap in wind cost is within the model's error. */
-export const NOTABLE_COST_MIN = 2;
+const NOTABLE_COST_MIN = 2;
 /** A mean component from here up is felt as a head or tailwind. */
 export const FELT_HEAD_MS = 1;
 /** Certain rain weighs as much as losing a third of the ride's time, and each mm/h adds to that. */
