@@ -31,6 +31,18 @@ test('on a loop, calm hours beat a gale, and the three windows are different rid
   expect(cells[0].merit).toBeLessThan(0.5);
 });
 
+test('on a loop, calm also beats a gale that would turn just in time to push the rider all the way round', () => {
+  const sky: Sky = (hour) => (hour >= 80 && hour <= 82 ? {} : { windSpeedMs: 12, windFromDeg: hour === 10 ? 180 : 0 });
+  expect(outing(LOOP, sky).at(10).forward.figures.windCostMin).toBeLessThan(0);
+  expect(week(outing(LOOP, sky)).hours[0]).toBe(80);
+});
+
+test('one calm day is one window, unless it is the only day that the rider has', () => {
+  const calmTuesday = outing(SHORT_LOOP, (hour) => ({ windSpeedMs: Math.floor(hour / 24) === 2 ? 0 : 6 }));
+  expect(week(calmTuesday).hours).toEqual([48, 0, 24]);
+  expect(week(calmTuesday, { weekdays: [2] }).hours).toEqual([48, 52, 56]);
+});
+
 test('a dry hour beats a wet one, and drizzle beats a downpour', () => {
   const sky: Sky = (hour) => (hour === 100 ? {} : { rainProbPct: 90, rainMmH: hour === 50 ? 0.2 : 6 });
   expect(week(outing(SHORT_LOOP, sky)).hours.slice(0, 2)).toEqual([100, 50]);
@@ -61,7 +73,7 @@ test('rider report 11: an hour with 18 m/s gusts is not recommended, even with a
   const sky: Sky = (hour) => (hour >= 40 && hour < 50 ? { windSpeedMs: 10, windFromDeg: 180, gustMs: 18 } : {});
   const { cells, hours } = week(outing(NORTH, sky));
   expect(cells[42]).toMatchObject({ obstacle: 'danger', merit: 0, rating: { danger: 'gusts' } });
-  expect(hours).toEqual([0, 4, 8]);
+  expect(hours).toEqual([0, 24, 50]);
 });
 
 test.each<[string, Sky, Partial<Availability>]>([

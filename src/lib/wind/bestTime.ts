@@ -74,6 +74,29 @@ function obstacleOf({ rating, weekday, hour }: RatedSlot, free: Availability, ri
   return rating.danger ? 'danger' : null;
 }
 
+/** The best departure of each of the best days. Only where days run out does one day give a second window. */
+function bestWindows(cells: Cell[], gapMs: number): Rating[] {
+  const ranked = cells
+    .flatMap(({ rating, obstacle, day }) => (rating && !obstacle ? [{ rating, day }] : []))
+    .sort(
+      ({ rating: a }, { rating: b }) =>
+        Math.round(a.burdenMin) - Math.round(b.burdenMin) ||
+        Math.round(a.figures.avgWindMs) - Math.round(b.figures.avgWindMs) ||
+        a.departureMs - b.departureMs,
+    );
+  const chosen: typeof ranked = [];
+  for (const mayShareDay of [false, true]) {
+    for (const next of ranked) {
+      const isDistinct = chosen.every(
+        ({ rating, day }) =>
+          (mayShareDay || day !== next.day) && Math.abs(rating.departureMs - next.rating.departureMs) >= gapMs,
+      );
+      if (isDistinct && chosen.length < WINDOWS) chosen.push(next);
+    }
+  }
+  return ranked.filter((window) => chosen.includes(window)).map(({ rating }) => rating);
+}
+
 export function planWeek(itinerary: Itinerary, slots: readonly RatedSlot[], free: Availability): Week {
   const rideMs = durationMs(itinerary.forward);
   const burdens = slots.flatMap(({ rating }) => (rating && !rating.danger ? [rating.burdenMin] : []));
@@ -85,15 +108,7 @@ export function planWeek(itinerary: Itinerary, slots: readonly RatedSlot[], free
     merit: slot.rating && !slot.rating.danger ? 1 - (slot.rating.burdenMin - best) / spread : 0,
   }));
 
-  const ranked = cells
-    .flatMap(({ rating, obstacle }) => (rating && !obstacle ? [rating] : []))
-    .sort((a, b) => Math.round(a.burdenMin) - Math.round(b.burdenMin) || a.departureMs - b.departureMs);
-  const gapMs = Math.max(rideMs, MIN_WINDOW_GAP_MS);
-  const windows: Rating[] = [];
-  for (const rating of ranked) {
-    const isDistinct = windows.every(({ departureMs }) => Math.abs(departureMs - rating.departureMs) >= gapMs);
-    if (isDistinct && windows.length < WINDOWS) windows.push(rating);
-  }
+  const windows = bestWindows(cells, Math.max(rideMs, MIN_WINDOW_GAP_MS));
 
   // The obstacle that departures got furthest past is the one to name.
   const last = (['danger', 'dark', 'busy'] as const).find((kind) => cells.some(({ obstacle }) => obstacle === kind));

@@ -2,6 +2,7 @@ import { MINUTE_MS } from '../time';
 import { opposite, type Direction } from '../track/route';
 import { wholeFigures, type Figures } from './analyse';
 import type { Comparison } from './compare';
+import type { RouteShape } from './course';
 import { risksOf, type Risks } from './headsUps';
 import { durationMs } from './pacing';
 
@@ -47,10 +48,12 @@ export function advisedDirection({ itinerary, better, forward, reverse }: Compar
   return tieBreak(forward.figures, reverse.figures)?.direction ?? null;
 }
 
-function burdenOf({ windCostMin, maxRainProbPct, maxRainMmH }: Figures, rideMin: number): number {
+function burdenOf({ windCostMin, maxRainProbPct, maxRainMmH }: Figures, rideMin: number, shape: RouteShape): number {
+  // A round trip gains time only if the wind turns at just the right hour, which is no reason to prefer it to calm.
+  const windMin = shape === 'oneWay' ? windCostMin : Math.max(0, windCostMin);
   const rainMmH = maxRainMmH ?? 0;
   const chance = (maxRainProbPct ?? (rainMmH > 0 ? 100 : 0)) / 100;
-  return windCostMin + Math.max(rideMin, SHORTEST_WEIGHED_MIN) * (chance * RAIN_SHARE + rainMmH * RAIN_SHARE_PER_MM_H);
+  return windMin + Math.max(rideMin, SHORTEST_WEIGHED_MIN) * (chance * RAIN_SHARE + rainMmH * RAIN_SHARE_PER_MM_H);
 }
 
 /** Null where the forecast does not cover the ride. */
@@ -71,6 +74,6 @@ export function rate(comparison: Comparison): Rating | null {
 
   const figures = wholeFigures(comparison[direction]);
   if (!figures) return null;
-  const burdenMin = burdenOf(figures, durationMs(itinerary[direction]) / MINUTE_MS);
+  const burdenMin = burdenOf(figures, durationMs(itinerary[direction]) / MINUTE_MS, itinerary.shape);
   return { departureMs, direction, eitherWay, figures, burdenMin, ...risks };
 }
