@@ -54,8 +54,8 @@ test('acceptance check 3: a GPX with one point gives the toast and no route', as
 
 test('acceptance check 4: due north in a north wind, Reverse is all tailwind and is highlighted', async () => {
   await importRoute(await renderApp(createFakePhone({ weather: steadyWind(5, 0) })), NORTH);
-  expect(textOf('direction-forward')).toContain('100% head 0% cross 0% tail Average +5.0 m/s head');
-  expect(textOf('direction-reverse')).toContain('0% head 0% cross 100% tail Average −5.0 m/s tail');
+  expect(textOf('direction-forward')).toContain('100% head 0% cross 0% tail Avg +5.0 m/s head');
+  expect(textOf('direction-reverse')).toContain('0% head 0% cross 100% tail Avg −5.0 m/s tail');
   expect([isBetter('forward'), isBetter('reverse')]).toEqual([false, true]);
   expect(textOf('verdict')).toMatch(/^Ride it reversed Leaving now: mostly tailwind/);
 });
@@ -69,8 +69,8 @@ test('acceptance check 5: three hours later, cards and colours follow that hour 
   expect([lineIsDrawnIn(windColors.strongHead), lineIsDrawnIn(windColors.strongTail)]).toEqual([true, false]);
 
   await pickDeparture(START_MS + 3 * HOUR_MS);
-  expect(textOf('direction-forward')).toContain('100% tail Average −4.0 m/s tail');
-  expect(textOf('direction-reverse')).toContain('Average +4.0 m/s head');
+  expect(textOf('direction-forward')).toContain('100% tail Avg −4.0 m/s tail');
+  expect(textOf('direction-reverse')).toContain('Avg +4.0 m/s head');
   expect(isBetter('forward')).toBe(true);
   expect([lineIsDrawnIn(windColors.strongHead), lineIsDrawnIn(windColors.strongTail)]).toEqual([false, true]);
   expect(phone.forecastRequests).toHaveLength(1);

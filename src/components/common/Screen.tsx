@@ -26,7 +26,7 @@ export function Page({
     <View style={styles.fill}>
       <Row gap="hair" style={styles.header}>
         <IconButton icon="chevron-back" label={t('common.back')} color={colors.text} onPress={goBack} />
-        <Text role="heading" variant="title" numberOfLines={1} style={styles.fill}>
+        <Text role="heading" variant="title" numberOfLines={1} style={styles.title}>
           {title}
         </Text>
         {action}
@@ -72,6 +72,7 @@ export function Body({ onRefresh, footer, children }: BodyProps): ReactElement {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  title: { flex: 1, marginRight: space.sm },
   header: { paddingHorizontal: space.xs, paddingTop: space.xs },
   content: { flexGrow: 1, gap: space.md, paddingHorizontal: space.lg, paddingVertical: space.md },
   footer: { paddingHorizontal: space.lg, paddingTop: space.sm },

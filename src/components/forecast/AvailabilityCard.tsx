@@ -1,5 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { space } from '@/constants/theme';
 import { changeSettings, useSetting } from '@/hooks/useSettings';
 import type { Availability } from '@/lib/wind/bestTime';
 import { availabilityText } from '@/utils/bestTimeText';
@@ -37,7 +39,7 @@ export function AvailabilityCard(): ReactElement {
       {isOpen && (
         <Card>
           <Label>{t('best.days')}</Label>
-          <Row wrap gap="xs">
+          <Row wrap gap="hair">
             {MONDAY_FIRST.map((day) => {
               const isOn = weekdays.includes(day);
               const toggle = (): void =>
@@ -51,6 +53,7 @@ export function AvailabilityCard(): ReactElement {
                   tone={isOn ? 'primary' : 'plain'}
                   scale="small"
                   onPress={toggle}
+                  style={styles.day}
                 />
               );
             })}
@@ -83,3 +86,5 @@ export function AvailabilityCard(): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({ day: { paddingHorizontal: space.xs } });

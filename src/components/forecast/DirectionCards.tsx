@@ -29,7 +29,7 @@ function Facts({ analysis: { figures, unknownFromM } }: { analysis: Analysis }):
     <>
       <SharesBar shares={figures} />
       <Column gap="hair">
-        <Fact label={t('detail.average')} value={averageText(figures.avgHeadMs, format)} />
+        <Fact label={t('detail.averageShort')} value={averageText(figures.avgHeadMs, format)} />
         <Fact label={t('detail.windCost')} value={whole(signedMinutes(figures.windCostMin))} />
         <Fact
           label={t('detail.lastQuarter')}

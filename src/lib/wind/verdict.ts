@@ -58,7 +58,7 @@ const WORTH_WAITING_RAIN_PCT = 30;
 export function characterOf({ avgWindMs, headPct, tailPct, crossPct }: Shares & Pick<Figures, 'avgWindMs'>): Character {
   if (avgWindMs < CALM_MS) return 'calm';
   // Half head and half tail, as on an out-and-back, is mostly neither.
-  const isMost = (pct: number, rival: number): boolean => pct >= 50 && pct - rival >= 10;
+  const isMost = (pct: number, rival: number): boolean => pct >= 45 && pct >= crossPct && pct - rival >= 10;
   if (isMost(headPct, tailPct)) return 'head';
   if (isMost(tailPct, headPct)) return 'tail';
   return crossPct > 50 ? 'cross' : 'mixed';

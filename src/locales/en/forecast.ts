@@ -111,6 +111,7 @@ export const detail = {
   tie: 'Scores within one point',
   better: 'Better',
   average: 'Average',
+  averageShort: 'Avg',
   windCost: 'Wind cost',
   lastQuarter: 'Last quarter',
   temp: 'Temp',
