@@ -32,6 +32,7 @@ test('rider report 24: all that Ride writes reaches 7:1', () => {
       [ink, card],
     ]),
     [onAction, action],
+    [onAction, caution],
     [text, raised],
   ];
   for (const [ink, surface] of pairs) expect(contrast(linear(ink), linear(surface))).toBeGreaterThanOrEqual(7);

@@ -1,4 +1,5 @@
 import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { boundsOf } from '@/lib/geo/frame';
 import { placeAt } from '@/lib/geo/line';
 import { toneSpans } from '@/lib/wind/along';
@@ -6,6 +7,7 @@ import type { Analysis } from '@/lib/wind/analyse';
 import type { Course } from '@/lib/wind/course';
 import { useCursor } from '@/stores/cursor';
 import { Card } from '../common/Layout';
+import { Note } from '../common/Text';
 import { Legend } from '../map/Legend';
 import { RouteMap } from '../map/RouteMap';
 import { LINE_WIDTH, travelMarks, windLayer, windMarks } from '../map/windLayers';
@@ -14,6 +16,7 @@ const HEIGHT = 220;
 
 /** The route coloured by its wind, with a dot that follows the charts' cursor. */
 export function WindMap({ course, analysis }: { course: Course; analysis: Analysis }): ReactElement {
+  const { t } = useTranslation();
   const { line } = analysis.pacing.leg;
   const { share } = useCursor();
   const bounds = useMemo(() => boundsOf(course.forward.line.points), [course]);
@@ -37,6 +40,7 @@ export function WindMap({ course, analysis }: { course: Course; analysis: Analys
         height={HEIGHT}
       />
       <Legend />
+      {course.shape === 'outAndBack' && <Note centred>{t('common.map.outAndBack')}</Note>}
     </Card>
   );
 }

@@ -1,9 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { colors } from '@/constants/theme';
 import { rideActions, useRide } from '@/hooks/useRide';
 import { Button } from '../common/Button';
+import { Card } from '../common/Layout';
 import { Notice } from '../common/Notice';
-import { Note } from '../common/Text';
+import { Note, Text } from '../common/Text';
 
 function AccessPanel({ problem }: { problem: 'denied' | 'approximate' | 'switchedOff' }): ReactElement {
   const { t } = useTranslation();
@@ -20,6 +23,19 @@ function AccessPanel({ problem }: { problem: 'denied' | 'approximate' | 'switche
   );
 }
 
+/** Filled, so that it is seen at a glance. */
+function OffRouteBanner(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Card testID="off-route" gap="hair" accessible role="alert" style={styles.banner}>
+      <Text variant="figure" color={colors.onAction}>
+        {t('ride.offRoute')}
+      </Text>
+      <Note color={colors.onAction}>{t('ride.offRouteBody')}</Note>
+    </Card>
+  );
+}
+
 /** Whatever is wrong, above all else on the screen. */
 export function RideNotices(): ReactElement {
   const { t } = useTranslation();
@@ -29,17 +45,12 @@ export function RideNotices(): ReactElement {
   const restored = useRide((ride) => ride.restored);
   return (
     <>
-      {isOffRoute && (
-        <Notice
-          testID="off-route"
-          icon="git-branch-outline"
-          title={t('ride.offRoute')}
-          detail={t('ride.offRouteBody')}
-        />
-      )}
+      {isOffRoute && <OffRouteBanner />}
       {access && access !== 'granted' && <AccessPanel problem={access === 'undetermined' ? 'denied' : access} />}
       {saveFailed && <Notice title={t('ride.notSaving')} />}
       {restored && <Notice quiet title={t('ride.restored')} />}
     </>
   );
 }
+
+const styles = StyleSheet.create({ banner: { backgroundColor: colors.caution, borderColor: colors.caution } });

@@ -50,7 +50,7 @@ export function advisedDirection({ itinerary, better, forward, reverse }: Compar
 
 function burdenOf({ windCostMin, maxRainProbPct, maxRainMmH }: Figures, rideMin: number, shape: RouteShape): number {
   // A round trip gains time only if the wind turns at just the right hour, which is no reason to prefer it to calm.
-  const windMin = shape === 'oneWay' ? windCostMin : Math.max(0, windCostMin);
+  const windMin = Math.round(shape === 'oneWay' ? windCostMin : Math.max(0, windCostMin));
   const rainMmH = maxRainMmH ?? 0;
   const chance = (maxRainProbPct ?? (rainMmH > 0 ? 100 : 0)) / 100;
   return windMin + Math.max(rideMin, SHORTEST_WEIGHED_MIN) * (chance * RAIN_SHARE + rainMmH * RAIN_SHARE_PER_MM_H);

@@ -37,6 +37,7 @@ export const common = {
   map: {
     unavailable: 'Map unavailable',
     label: 'Map of the route',
+    outAndBack: 'The wide line is the way out, and the thin one the way back.',
     tail: 'Tail',
     cross: 'Cross',
     head: 'Head',
