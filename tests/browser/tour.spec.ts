@@ -147,11 +147,26 @@ for (const [width, isStressed] of [
         'Offline',
       );
       await check('offline', 1100);
+      world.openMeteo.always('hang');
       await context.setOffline(false);
       await page.evaluate(() => localStorage.setItem('wind/library/head/route/torn', '{"v":1,"su'));
       await launch();
       await chooseFiles(page, { name: 'photo.jpg', content: 'JFIF' });
       await check('routes');
+      await launch();
+
+      await tap(page, /Offline.*GPX/);
+      await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+      await check('loading');
+      await tap(page, 'Back');
+      await page.evaluate(() =>
+        Object.keys(localStorage)
+          .filter((key) => key.includes('piece'))
+          .forEach((key) => localStorage.setItem(key, 'torn')),
+      );
+      await tap(page, /Club route 1.*Strava/);
+      await expect(text(page, 'This saved item is damaged')).toBeVisible();
+      await check('failed');
 
       expect([...world.hosts].sort()).toEqual(['api.open-meteo.com', 'brouter.de', 'www.strava.com']);
     });

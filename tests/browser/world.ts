@@ -60,7 +60,11 @@ export const test = base.extend<
           world.hosts.add(hostname);
           if (!(hostname in standIns)) return route.abort();
           await route.fulfill({
-            response: await route.fetch({ url: standIns[hostname].url + pathname + search, maxRedirects: 0 }),
+            response: await route.fetch({
+              url: standIns[hostname].url + pathname + search,
+              maxRedirects: 0,
+              timeout: 0,
+            }),
           });
         },
       );
