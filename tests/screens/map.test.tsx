@@ -1,7 +1,9 @@
-import { fireEvent } from '@testing-library/react-native';
+import { fireEvent, within } from '@testing-library/react-native';
 import { colors, windColors } from '@/constants/theme';
+import { measureLine } from '@/lib/geo/line';
 import { createFakePhone, steadyWind } from '@tests/support/fakeParts';
-import { importRoute, renderApp, screen, settle } from '@tests/support/renderApp';
+import { fixesFor } from '@tests/support/fixes';
+import { deliver, importRoute, press, renderApp, screen, settle } from '@tests/support/renderApp';
 import { SQUARE } from '@tests/support/sampleRoutes';
 
 async function openSquare(hasMapKey: boolean) {
@@ -38,4 +40,21 @@ test('tiles that do not come, or a lost connection, bring the panel; late tiles 
   expect(screen.queryByText('Map unavailable')).toBeNull();
   await settle(200, () => phone.online.set(false));
   expect(screen.getByText('Map unavailable')).toBeVisible();
+});
+
+test('a fix moves the rider’s dot, and does not send the route’s lines to the map again', async () => {
+  const phone = await openSquare(true);
+  await press('Forward');
+  await press('Start ride · Forward');
+  await press('Start');
+  const fixes = fixesFor(phone, measureLine(SQUARE), 15);
+  const map = () => within(screen.getByTestId('google-map'));
+  const dot = () => map().UNSAFE_getByType('MapMarker').props.coordinate;
+  const headwind = () => map().UNSAFE_getByProps({ strokeColor: windColors.strongHead }).props.coordinates;
+
+  await deliver(phone, fixes.splice(0, 5));
+  const [dotBefore, lineBefore] = [dot(), headwind()];
+  await deliver(phone, fixes);
+  expect(dot().latitude).toBeGreaterThan(dotBefore.latitude);
+  expect(headwind()).toBe(lineBefore);
 });
