@@ -4,7 +4,7 @@ import { failAs } from '@/lib/failure';
 import { lerp } from '@/lib/math';
 import type { Storage } from '@/storage/storage';
 import { readBackup, writeBackup } from './backupFile';
-import { stopIfCancelled, type Watch } from './runJob';
+import { breathe, stopIfCancelled, type Watch } from './runJob';
 
 /** Reading a file does not give the thread back by itself, so it is given back at least this often. */
 const BREATHE_EVERY_MS = 30;
@@ -30,7 +30,7 @@ function reporter({ signal, onProgress }: Watch, from: number, to: number): (sha
   return async (share) => {
     onProgress?.(lerp(from, to, share));
     if (performance.now() - breathedAtMs >= BREATHE_EVERY_MS) {
-      await new Promise((resolve) => setTimeout(resolve, 0));
+      await breathe();
       breathedAtMs = performance.now();
     }
     stopIfCancelled(signal);

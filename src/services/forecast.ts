@@ -4,6 +4,7 @@ import { codeOf, Failure, type FailureCode } from '@/lib/failure';
 import { metresBetween, type LatLon } from '@/lib/geo/sphere';
 import { HOUR_MS } from '@/lib/time';
 import {
+  distinctRounded,
   isFresh,
   lastHourMs,
   placeKey,
@@ -48,10 +49,6 @@ interface Parts {
 }
 
 const keyOf = (place: LatLon): string => placeKey(roundPlace(place));
-
-const distinctRounded = (places: readonly LatLon[]): LatLon[] => [
-  ...new Map(places.map((place) => [keyOf(place), roundPlace(place)])).values(),
-];
 
 function placeOfKey(key: string): LatLon {
   const [lat, lon] = key.split(',').map(Number);

@@ -14,6 +14,9 @@ export function stopIfCancelled(signal?: AbortSignal): void {
   if (signal?.aborted) throw new Failure('cancelled');
 }
 
+/** Gives the thread back, so that touches are answered and the screen is drawn. */
+export const breathe = (): Promise<void> => new Promise((resolve) => setTimeout(resolve, 0));
+
 /** Runs a job in short slices, giving the thread back between them. */
 export async function runJob<Result>(job: Job<Result>, { signal, onProgress }: Watch = {}): Promise<Result> {
   for (;;) {
@@ -23,6 +26,6 @@ export async function runJob<Result>(job: Job<Result>, { signal, onProgress }: W
     while (!step.done && performance.now() < untilMs) step = job.next();
     if (step.done) return step.value;
     onProgress?.(step.value);
-    await new Promise((resolve) => setTimeout(resolve, 0));
+    await breathe();
   }
 }

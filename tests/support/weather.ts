@@ -1,3 +1,4 @@
+import { MILD_DAY } from '@/api/forecast/local';
 import type { LatLon } from '@/lib/geo/sphere';
 import { HOUR_MS } from '@/lib/time';
 import { OPEN_PLAN, type DayPlan, type TrackPoint } from '@/lib/track/route';
@@ -13,18 +14,7 @@ export const HOUR_ZERO_MS = Date.UTC(2027, 5, 9, 8);
 /** The weather some hours after `HOUR_ZERO_MS`, where it differs from a calm, mild, dry day. Null is no data. */
 export type Sky = (hour: number, place: LatLon) => Partial<WindSample> | null;
 
-export const sampleOf = (weather: Partial<WindSample> = {}): WindSample => ({
-  windSpeedMs: 0,
-  windFromDeg: 0,
-  gustMs: null,
-  tempC: 15,
-  feelsLikeC: null,
-  rainProbPct: 0,
-  rainMmH: 0,
-  weatherCode: 0,
-  isDay: true,
-  ...weather,
-});
+export const sampleOf = (weather: Partial<WindSample> = {}): WindSample => ({ ...MILD_DAY, ...weather });
 
 export const steady =
   (windSpeedMs: number, windFromDeg: number, rest: Partial<WindSample> = {}): Sky =>

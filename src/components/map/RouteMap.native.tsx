@@ -7,12 +7,11 @@ import type { Bounds } from '@/lib/geo/frame';
 import type { LatLon } from '@/lib/geo/sphere';
 import { Glyph } from './Glyph';
 import { SketchMap } from './SketchMap';
-import type { MapLayer, MapLine, MapProps } from './types';
+import { OUTLINE, type MapLayer, type MapLine, type MapProps } from './types';
 
 /** No event reports failed tiles, so a map that has not loaded by then counts as unavailable. */
 const TILES_WITHIN_MS = 8000;
 const BREATHING_ROOM = 1.3;
-const OUTLINE = 3;
 const CENTRE = { x: 0.5, y: 0.5 };
 
 const DARK_TILES = [

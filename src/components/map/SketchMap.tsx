@@ -8,10 +8,9 @@ import { fitBounds, type Projection } from '@/lib/geo/frame';
 import { sketchPath } from '@/utils/sketch';
 import { Text } from '../common/Text';
 import { Glyph, GLYPH_SIZE } from './Glyph';
-import type { MapLayer, MapMark, MapProps } from './types';
+import { OUTLINE, type MapLayer, type MapMark, type MapProps } from './types';
 
 const MARGIN = 26;
-const OUTLINE = 3;
 
 interface Canvas {
   project: Projection;

@@ -7,6 +7,9 @@ export interface MapLine {
   dashed?: boolean;
 }
 
+/** How much wider than a line its dark outline is. */
+export const OUTLINE = 3;
+
 /** Lines of one width, over a dark outline. A layer is redrawn only when it is a new object. */
 export interface MapLayer {
   lines: readonly MapLine[];

@@ -5,7 +5,7 @@ import { clamp } from '../math';
 import { elevationOf } from '../track/elevation';
 import { gradeBetween, heightAt, reverseProfile, type Profile } from '../track/profile';
 import type { Direction, Route } from '../track/route';
-import { placeKey, roundPlace } from './weather';
+import { distinctRounded } from './weather';
 
 const SEGMENT_M = 500;
 export const SAMPLE_POINTS = 8;
@@ -44,9 +44,9 @@ export interface Course extends Record<Direction, Leg> {
 
 function samplePlaces(line: Line): LatLon[] {
   const middles = Array.from({ length: SAMPLE_POINTS }, (_, i) =>
-    roundPlace(placeAt(line, (line.lengthM * (i + 0.5)) / SAMPLE_POINTS)),
+    placeAt(line, (line.lengthM * (i + 0.5)) / SAMPLE_POINTS),
   );
-  return [...new Map(middles.map((place) => [placeKey(place), place])).values()];
+  return distinctRounded(middles);
 }
 
 /** The index of the nearest of some places. Flat-earth distance ranks them well enough. */

@@ -44,6 +44,11 @@ export const roundPlace = ({ lat, lon }: LatLon): LatLon => ({
 
 export const placeKey = ({ lat, lon }: LatLon): string => `${lat.toFixed(2)},${lon.toFixed(2)}`;
 
+/** The places as they are asked for: rounded, and each only once. */
+export const distinctRounded = (places: readonly LatLon[]): LatLon[] => [
+  ...new Map(places.map(roundPlace).map((place) => [placeKey(place), place])).values(),
+];
+
 export const closestHour = (series: HourlySeries, atMs: number): number =>
   Math.round((atMs - series.firstHourMs) / HOUR_MS);
 
